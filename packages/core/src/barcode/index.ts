@@ -1,0 +1,3 @@
+export * from './gtin.ts';
+export * from './scan.ts';
+export * from './sightings.ts';
