@@ -1,0 +1,11 @@
+import { hash, verify } from '@node-rs/argon2';
+import { randomUUID } from 'node:crypto';
+
+export const hashPassword = (password: string): Promise<string> => hash(password);
+
+let decoy: Promise<string> | undefined;
+
+/** An unknown login takes as long as a known one, so timing does not tell them apart. */
+export async function passwordMatches(passwordHash: string | undefined, password: string): Promise<boolean> {
+  return verify(passwordHash ?? (await (decoy ??= hash(randomUUID()))), password);
+}

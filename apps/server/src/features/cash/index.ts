@@ -1,0 +1,3 @@
+export { cash } from './routes.ts';
+export { categoriesIn } from './categories.ts';
+export { toCashOperation } from './operations.ts';

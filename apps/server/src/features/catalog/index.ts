@@ -1,0 +1,3 @@
+export { catalog } from './routes.ts';
+export { shiftStock } from './stock.ts';
+export type { ProductColumns } from './store.ts';

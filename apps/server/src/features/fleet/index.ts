@@ -1,0 +1,3 @@
+import type { Feature } from '../../platform/context.ts';
+
+export const fleet: Feature = { routes: [] };

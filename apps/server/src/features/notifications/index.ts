@@ -1,0 +1,2 @@
+export { notifications } from './routes.ts';
+export { notify, notifyAdmins } from './service.ts';

@@ -1,0 +1,3 @@
+export { reports } from './routes.ts';
+export { failedIn, recordsIn } from './records.ts';
+export { refreshSummary } from './report.ts';

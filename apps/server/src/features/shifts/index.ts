@@ -1,0 +1,4 @@
+export { shifts } from './routes.ts';
+export * from './gate.ts';
+export * from './records.ts';
+export * from './store.ts';

@@ -1,0 +1,54 @@
+import { found } from '@crm/core/contract';
+import { newShift, shiftErrors, shiftsApi, type Shift, type ShiftInput } from '@crm/core/shifts';
+import type { Feature } from '../../platform/context.ts';
+import { paginate } from '../../platform/paging.ts';
+import { route, type Actor } from '../../platform/route.ts';
+import { checkBranch, checkOwner, lockBranch, repeatOf } from '../branches/index.ts';
+import { notifyAdmins } from '../notifications/index.ts';
+import { filteredShifts, findShift, lastCountIn, toShift, toShiftColumns, visibleShift } from './store.ts';
+
+function openShift({ db, user, now }: Actor, input: ShiftInput): Promise<Shift> {
+  return db.transaction().execute(async (trx) => {
+    const branch = await lockBranch(trx, input.branchId);
+    const stored = await findShift(trx, input.id);
+    if (stored) return repeatOf(user, toShift(stored));
+    checkBranch(user, input.branchId);
+
+    const { timezone, name } = found(branch);
+    const shift = newShift(input, {
+      owner: user,
+      timezone,
+      lastCount: await lastCountIn(trx, input.branchId),
+      now: now(),
+    });
+    // The unique index decides, because two openings may hold the locks of two branches.
+    const { numInsertedOrUpdatedRows } = await trx
+      .insertInto('shifts')
+      .values({ ...toShiftColumns(shift), flagged: 0 })
+      .onConflict((conflict) => conflict.doNothing())
+      .executeTakeFirst();
+    if (!numInsertedOrUpdatedRows) throw shiftErrors.shift_already_open();
+
+    await notifyAdmins(trx, user.id, {
+      type: 'shift_opened',
+      refId: shift.id,
+      params: { user: user.name, branch: name },
+      at: now(),
+    });
+    return shift;
+  });
+}
+
+export const shifts: Feature = {
+  routes: [
+    route(shiftsApi.open, (call) => openShift(call, call.body)),
+    route(shiftsApi.read, async (call) => toShift(await visibleShift(call, call.params.id))),
+
+    route(shiftsApi.list, ({ db, user, query }) => {
+      if (query.userId) checkOwner(user, query.userId);
+      const visible = filteredShifts(db, user.role === 'admin' ? query : { ...query, userId: user.id });
+      const chosen = query.status ? visible.where('status', '=', query.status) : visible;
+      return paginate(chosen, query, { by: ['openedAt', 'shifts.id'], descending: true, item: toShift });
+    }),
+  ],
+};

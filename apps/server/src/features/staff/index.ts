@@ -1,0 +1,2 @@
+export { staff } from './routes.ts';
+export { activeStaff, createFirstAdmin, updateUser } from './service.ts';

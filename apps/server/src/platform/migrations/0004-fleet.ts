@@ -1,0 +1,3 @@
+import { upWith } from './statements.ts';
+
+export const up = upWith('');

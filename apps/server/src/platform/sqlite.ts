@@ -1,0 +1,53 @@
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type Dialect,
+} from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { mkdirSync } from 'node:fs';
+import { dirname } from 'node:path';
+
+class WriteFirstDriver extends SqliteDriver {
+  // A plain BEGIN fails at once if another process wrote in between; this one waits its turn.
+  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    // After a full disk SQLite has rolled back by itself, and this error would hide that one.
+    await super.rollbackTransaction(connection).catch(() => undefined);
+  }
+}
+
+class TransactionalSchemaAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+export function sqliteDialect(file: string): Dialect {
+  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+  const sqlite = new Sqlite(file);
+  sqlite.pragma('journal_mode = WAL');
+  // A reopened WAL database falls back to NORMAL, which can lose a commit when the power fails.
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('foreign_keys = ON');
+
+  // Kysely prepares every query afresh, which costs a third of a sale's time.
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 500,
+    maxSize: 500_000,
+    sizeCalculation: (_, sql) => sql.length,
+    memoMethod: (sql) => sqlite.prepare(sql),
+  });
+  const config = { database: { prepare: (sql: string) => statements.memo(sql), close: () => sqlite.close() } };
+
+  return Object.assign(new SqliteDialect(config), {
+    createDriver: () => new WriteFirstDriver(config),
+    createAdapter: () => new TransactionalSchemaAdapter(),
+  });
+}

@@ -1,0 +1,19 @@
+import { defineConfig } from 'vitest/config';
+
+const server = {
+  include: ['apps/server/src/**/*.test.ts', 'tools/**/*.test.ts'],
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+};
+
+export default defineConfig({
+  test: {
+    projects: [
+      { test: { name: 'core', include: ['packages/core/src/**/*.test.ts'], testTimeout: 60_000 } },
+      { test: { ...server, name: 'sqlite' } },
+      { test: { ...server, name: 'postgres', globalSetup: 'scripts/lib/postgres-setup.js' } },
+      { test: { ...server, name: 'till', include: ['apps/mobile/src/**/*.node.test.ts'] } },
+      { test: { name: 'deep', include: ['deep/**/*.test.ts'], testTimeout: 3_600_000, hookTimeout: 600_000 } },
+    ],
+  },
+});
