@@ -29,9 +29,3 @@ export function gtinsOf(code: string, symbology?: string): string[] {
   if (code.length === 8 && code < '2' && symbology !== 'ean8') forms.push(expandUpcE(code));
   return forms.filter(hasValidCheckDigit).map((form) => form.padStart(14, '0'));
 }
-
-/** Two barcodes are the same when they share a key. */
-export function barcodeKeys(code: string): string[] {
-  const gtins = gtinsOf(code);
-  return gtins.length > 0 ? gtins : [code];
-}

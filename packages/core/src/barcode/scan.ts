@@ -29,12 +29,19 @@ export function readScan(data: string, symbology?: string): Scan | undefined {
   // Android turns a missing value into this word.
   if (text === '' || text === 'null') return undefined;
 
-  const [, gtin, rest = ''] = /^01(\d{14})(.*)$/s.exec(text.replace(/^\(01\)(\d{14})/, '01$1')) ?? [];
-  if (gtin && hasValidCheckDigit(gtin))
-    return { text, gtins: [gtin], serial: serialIn(rest.replace(/\((\d+)\)/g, `${GS}$1`)) };
+  // Brackets mark fields only in the printed form. In a raw code they are ordinary characters of a serial.
+  const fields = text.startsWith('(01)') ? text.replace(/\((\d{2,4})\)/g, `${GS}$1`).slice(1) : text;
+  const [, gtin, rest = ''] = /^01(\d{14})(.*)$/s.exec(fields) ?? [];
+  if (gtin && hasValidCheckDigit(gtin)) return { text, gtins: [gtin], serial: serialIn(rest) };
 
   const gtins = gtinsOf(text, symbology);
   return gtins.length === 0 && RETAIL_SYMBOLOGIES.has(symbology ?? '') ? undefined : { text, gtins };
+}
+
+/** Two barcodes are the same when they share a key. */
+export function barcodeKeys(code: string): string[] {
+  const gtins = code.length > 14 ? (readScan(code)?.gtins ?? []) : gtinsOf(code);
+  return gtins.length > 0 ? gtins : [code];
 }
 
 /** What to store on a product for this scan: a marked pack's serial must not become its barcode. */
