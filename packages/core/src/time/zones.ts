@@ -8,6 +8,7 @@ export type Day = string;
 type Moment = string | number | Date;
 
 const DAY = 'YYYY-MM-DD';
+const DAY_MS = 86_400_000;
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
 function formatterFor(timeZone: string): Intl.DateTimeFormat {
@@ -55,8 +56,11 @@ export const timeIn = (moment: Moment, timezone: string): string => wallClock(mo
 export function instantAt(day: Day, time: string, timezone: string): string {
   const wall = dayjs.utc(`${day}T${time}`).valueOf();
   const offsetAt = (moment: number) => dayjs.utc(wallClock(moment, timezone)).valueOf() - moment;
-  // The second look corrects a guess that fell on the other side of a clock change.
-  return new Date(wall - offsetAt(wall - offsetAt(wall))).toISOString();
+  // Around a clock change, a time that comes twice is its first showing, and one that is skipped moves forward.
+  const before = wall - offsetAt(wall - DAY_MS);
+  const after = wall - offsetAt(wall + DAY_MS);
+  const shows = (moment: number) => moment + offsetAt(moment) === wall;
+  return new Date(before !== after && !shows(before) && shows(after) ? after : before).toISOString();
 }
 
 export const startOfDay = (day: Day, timezone: string): string => instantAt(day, '00:00', timezone);
