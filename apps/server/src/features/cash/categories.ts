@@ -1,5 +1,5 @@
 import { cashField, type CashCategory, type CashKind, type CategoryFields } from '@crm/core/cash';
-import { found } from '@crm/core/contract';
+import { commonErrors, found } from '@crm/core/contract';
 import { randomUUID } from 'node:crypto';
 import { bit, fromJson, type Bit, type Database } from '../../platform/database.ts';
 import { lockBranch } from '../branches/index.ts';
@@ -73,6 +73,7 @@ export function createCategory(
   return db.transaction().execute(async (trx) => {
     found(await lockBranch(trx, input.branchId));
     const stored = input.id && (await findRow(trx, input.id));
+    if (stored && stored.branchId !== input.branchId) throw commonErrors.id_taken();
     if (stored) return toCategory(stored);
     const row = toRow({ id: randomUUID(), ...DEFAULTS, ...input }, false);
     await trx.insertInto('cash_categories').values(row).execute();
