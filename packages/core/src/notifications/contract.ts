@@ -42,8 +42,8 @@ export const notificationsApi = {
     method: 'POST',
     path: '/notifications/read',
     access: 'staff',
-    summary: 'Mark these notifications as read, or all of them',
-    body: z.object({ ids: z.array(id).min(1).max(1000).optional() }),
+    summary: 'Mark as read these notifications, those about one record, or all of them',
+    body: z.object({ ids: z.array(id).min(1).max(1000).optional(), refId: id.optional() }),
     reply: done,
   }),
 };

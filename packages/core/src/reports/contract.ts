@@ -41,13 +41,15 @@ export type Submission = z.output<typeof submission>;
 export const count = z.object({ id, countedCash: money, createdAt: instant.optional() });
 export type Count = z.output<typeof count>;
 
-const seenVersion = z.object({ version: z.int().min(0) });
+export const seenVersion = z.object({ version: z.int().min(0) });
 
 export const reportErrors = defineErrors({
   count_required: [409, 'This branch requires a count of the drawer before submitting.'],
   reason_needed: [400, "Give a reason for submitting another person's shift."],
   not_awaiting_review: [409, 'This report is not waiting for review any more.'],
   stale_version: [409, 'The report has changed since you opened it. Look at it again.'],
+  report_flagged: [409, 'This report has flags, so it needs a look of its own.'],
+  export_too_large: [413, 'This period has more than {{limit}} rows. Choose a shorter one, or one branch.'],
 });
 
 export const reportsApi = {

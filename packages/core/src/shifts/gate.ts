@@ -26,11 +26,16 @@ export function stamp(claimed: string | undefined, now: Date): Stamp {
   return { at: isAhead || !claimed ? now.toISOString() : claimed, marks: isAhead ? ['wrong_clock'] : [] };
 }
 
+/** A time well before a shift's opening shows that the phone's clock was set back. */
+function stampWithin(shift: Shift, claimed: string | undefined, now: Date): Stamp {
+  const { at, marks } = stamp(claimed, now);
+  return { at, marks: Date.parse(shift.openedAt) - Date.parse(at) > CLOCK_TOLERANCE_MS ? ['wrong_clock'] : marks };
+}
+
 /** The gate that every record and void passes: only the owner writes, and a closed shift takes only what is late. */
 export function admit(shift: Shift, userId: string, claimed: string | undefined, now: Date): Stamp {
   if (shift.userId !== userId) throw shiftErrors.not_your_shift();
-  const { at, marks } = stamp(claimed, now);
-  if (Date.parse(shift.openedAt) - Date.parse(at) > CLOCK_TOLERANCE_MS) marks.push('wrong_clock');
+  const { at, marks } = stampWithin(shift, claimed, now);
   if (isEditable(shift)) return { at, marks };
 
   const isLate = claimed !== undefined && (shift.submittedForOwner || at <= (shift.closedAt ?? ''));
@@ -77,7 +82,7 @@ export function submitted(
   now: Date,
 ): Shift {
   if (!isEditable(shift)) throw shiftErrors.shift_closed();
-  const { at, marks } = stamp(input.closedAt, now);
+  const { at, marks } = stampWithin(shift, input.closedAt, now);
   return {
     ...shift,
     status: 'submitted',

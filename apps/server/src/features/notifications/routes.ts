@@ -28,12 +28,14 @@ export const notifications: Feature = {
     }),
 
     route(notificationsApi.markRead, async ({ db, user, body }) => {
-      const unread = db
+      let unread = db
         .updateTable('notifications')
         .set({ read: 1 })
         .where('userId', '=', user.id)
         .where('read', '=', UNREAD);
-      await (body.ids ? unread.where('id', 'in', body.ids) : unread).execute();
+      if (body.ids) unread = unread.where('id', 'in', body.ids);
+      if (body.refId) unread = unread.where('refId', '=', body.refId);
+      await unread.execute();
       return { ok: true as const };
     }),
   ],

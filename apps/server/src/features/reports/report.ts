@@ -2,6 +2,7 @@ import { found } from '@crm/core/contract';
 import { shiftFlags, shiftTotals, totalsFor, type Flag, type Report, type Totals } from '@crm/core/reports';
 import type { Shift } from '@crm/core/shifts';
 import type { User } from '@crm/core/staff';
+import { setImmediate } from 'node:timers/promises';
 import { bit, fromJsonOrNull, type Database } from '../../platform/database.ts';
 import { readBranch, toBranch } from '../branches/index.ts';
 import { findShift, saveShift, toShift, type ShiftRow, type ShiftWrite } from '../shifts/index.ts';
@@ -41,6 +42,12 @@ export async function refreshSummary({ trx, shift }: ShiftWrite): Promise<Summar
 
 export async function summaryOf(db: Database, row: ShiftRow): Promise<Summary> {
   return fromJsonOrNull<Summary>(row.summary) ?? summarize(db, toShift(row), row.approvedTotals);
+}
+
+/** For lists, outside a transaction. Each summary that has to be worked out first lets the tills' requests through. */
+export async function listedSummary(db: Database, row: ShiftRow): Promise<Summary> {
+  if (row.summary === null) await setImmediate();
+  return summaryOf(db, row);
 }
 
 export async function reportOf(db: Database, viewer: User, row: ShiftRow): Promise<Report> {

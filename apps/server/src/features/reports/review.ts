@@ -1,7 +1,15 @@
-import { commonErrors, found } from '@crm/core/contract';
-import { reportErrors, type Count, type Report, type ShiftEvent, type Submission } from '@crm/core/reports';
+import { commonErrors, found, Refusal, type ReplyOf } from '@crm/core/contract';
+import {
+  reportErrors,
+  type Count,
+  type Report,
+  type reviewApi,
+  type ShiftEvent,
+  type Submission,
+} from '@crm/core/reports';
 import { admit, canBecome, isEditable, shiftErrors, stamp, submitted, type Shift } from '@crm/core/shifts';
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import type { Actor } from '../../platform/route.ts';
 import { checkOwner, repeatOf } from '../branches/index.ts';
 import { notify, notifyAdmins } from '../notifications/index.ts';
@@ -47,16 +55,21 @@ function takeStep(
 export function saveCount(actor: Actor, shiftId: string, { id, countedCash, createdAt }: Count): Promise<Report> {
   return takeStep(actor, shiftId, id, async (write) => {
     const { marks } = admit(write.shift, actor.user.id, createdAt, actor.now());
-    const shift = marks.includes('late') ? await noteLate(actor, write) : write.shift;
-    return { type: 'counted', countedCash, shift: { ...shift, countedCash, marks: [...shift.marks, ...marks] } };
+    const isLate = marks.includes('late');
+    const shift = isLate ? await noteLate(actor, write) : write.shift;
+    // The count that the owner submitted with is her last word; an older one only joins the history.
+    const standing = isLate && !shift.submittedForOwner ? (shift.countedCash ?? countedCash) : countedCash;
+    const counted = { ...shift, countedCash: standing, marks: [...shift.marks, ...marks] };
+    return { type: 'counted', countedCash, shift: counted };
   });
 }
 
 /** The owner's own submission of a shift that an admin has closed for her: it brings her count and her closing time. */
 async function submitLate(actor: Actor, write: ShiftWrite, input: Submission): Promise<Shift> {
   const shift = await noteLate(actor, write);
-  const { at } = stamp(input.closedAt, actor.now());
-  return { ...shift, submittedForOwner: false, closedAt: at, countedCash: input.countedCash ?? shift.countedCash };
+  const { at, marks } = stamp(input.closedAt, actor.now());
+  const countedCash = input.countedCash ?? shift.countedCash;
+  return { ...shift, submittedForOwner: false, closedAt: at, countedCash, marks: [...shift.marks, ...marks] };
 }
 
 async function submitEditable(
@@ -92,17 +105,39 @@ export interface Decision {
   status: 'approved' | 'rejected';
   version: number;
   reason?: string;
+  unlessFlagged?: boolean;
 }
 
-export function decide(actor: Actor, shiftId: string, { status, version, reason }: Decision): Promise<Report> {
+export function decide(actor: Actor, shiftId: string, decision: Decision): Promise<Report> {
+  const { status, version, reason, unlessFlagged } = decision;
   const { user, now } = actor;
   return takeStep(actor, shiftId, randomUUID(), async ({ trx, branch, shift }) => {
     if (!canBecome(shift.status, status)) throw reportErrors.not_awaiting_review();
     if (version !== shift.version) throw reportErrors.stale_version();
+    // A failed record raises a flag without raising the version.
+    if (unlessFlagged && found(await findShift(trx, shiftId)).flagged) throw reportErrors.report_flagged();
 
     const params = { branch: branch.name, reason: reason ?? '' };
-    await notify(trx, [shift.userId], { type: `shift_${status}`, refId: shift.id, params, at: now() });
+    const others = shift.userId === user.id ? [] : [shift.userId];
+    await notify(trx, others, { type: `shift_${status}`, refId: shift.id, params, at: now() });
     const decided = { status, reviewedBy: user.id, reviewedAt: now().toISOString(), rejectReason: reason ?? null };
     return { type: status, reason, shift: { ...shift, ...decided } };
   });
+}
+
+/** Each is decided on its own, so one that has changed since it was seen does not hold back the rest. */
+export async function approveUnflagged(actor: Actor, seen: { id: string; version: number }[]) {
+  const outcome: ReplyOf<typeof reviewApi.approveUnflagged> = { approved: [], skipped: [] };
+  for (const { id, version } of seen) {
+    try {
+      await decide(actor, id, { status: 'approved', version, unlessFlagged: true });
+      outcome.approved.push(id);
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      outcome.skipped.push({ id, code: error.code, message: error.message });
+    }
+    // SQLite answers without leaving the event loop, so the tills would wait for the whole list.
+    await setImmediate();
+  }
+  return outcome;
 }

@@ -1,11 +1,10 @@
 import { found } from '@crm/core/contract';
 import { newShift, shiftErrors, shiftsApi, type Shift, type ShiftInput } from '@crm/core/shifts';
 import type { Feature } from '../../platform/context.ts';
-import { paginate } from '../../platform/paging.ts';
 import { route, type Actor } from '../../platform/route.ts';
-import { checkBranch, checkOwner, lockBranch, repeatOf } from '../branches/index.ts';
+import { checkBranch, lockBranch, repeatOf } from '../branches/index.ts';
 import { notifyAdmins } from '../notifications/index.ts';
-import { filteredShifts, findShift, lastCountIn, toShift, toShiftColumns, visibleShift } from './store.ts';
+import { findShift, lastCountIn, toShift, toShiftColumns, visibleShift, visibleShifts } from './store.ts';
 
 function openShift({ db, user, now }: Actor, input: ShiftInput): Promise<Shift> {
   return db.transaction().execute(async (trx) => {
@@ -44,11 +43,9 @@ export const shifts: Feature = {
     route(shiftsApi.open, (call) => openShift(call, call.body)),
     route(shiftsApi.read, async (call) => toShift(await visibleShift(call, call.params.id))),
 
-    route(shiftsApi.list, ({ db, user, query }) => {
-      if (query.userId) checkOwner(user, query.userId);
-      const visible = filteredShifts(db, user.role === 'admin' ? query : { ...query, userId: user.id });
-      const chosen = query.status ? visible.where('status', '=', query.status) : visible;
-      return paginate(chosen, query, { by: ['openedAt', 'shifts.id'], descending: true, item: toShift });
+    route(shiftsApi.list, async (call) => {
+      const { items, nextCursor } = await visibleShifts(call, call.query);
+      return { items: items.map(toShift), nextCursor };
     }),
   ],
 };

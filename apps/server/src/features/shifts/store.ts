@@ -1,6 +1,8 @@
+import type { ParsedOf } from '@crm/core/contract';
 import { fromMinor, fromMinorOrNull, toMinor, toMinorOrNull, type Money } from '@crm/core/money';
-import { shiftErrors, type Shift, type ShiftFilter, type ShiftStatus } from '@crm/core/shifts';
+import { shiftErrors, type Shift, type ShiftFilter, type shiftsApi, type ShiftStatus } from '@crm/core/shifts';
 import { bit, type Bit, type Database } from '../../platform/database.ts';
+import { paginate } from '../../platform/paging.ts';
 import type { Actor } from '../../platform/route.ts';
 import { checkOwner } from '../branches/index.ts';
 import { joinMarks, splitMarks } from './records.ts';
@@ -63,6 +65,14 @@ export async function visibleShift({ db, user }: Actor, id: string): Promise<Shi
   if (!row) throw shiftErrors.shift_unknown();
   checkOwner(user, row.userId);
   return row;
+}
+
+/** A page of shifts, newest first. An employee gets only her own. */
+export function visibleShifts({ db, user }: Actor, query: ParsedOf<typeof shiftsApi.list>['query']) {
+  if (query.userId) checkOwner(user, query.userId);
+  const visible = filteredShifts(db, user.role === 'admin' ? query : { ...query, userId: user.id });
+  const chosen = query.status ? visible.where('status', '=', query.status) : visible;
+  return paginate(chosen, query, { by: ['openedAt', 'shifts.id'], descending: true, item: (row) => row });
 }
 
 export async function lastCountIn(db: Database, branchId: string): Promise<Money | null> {
