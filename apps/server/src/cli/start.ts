@@ -1,12 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
+import type { Simulation } from '../demo/area.ts';
 import { createFirstAdmin } from '../features/staff/index.ts';
 import { readSettings, serverSettings, type Environment } from '../platform/config.ts';
 import { createServer } from '../server.ts';
 
 const WEB_ROOT = fileURLToPath(new URL('../../web', import.meta.url));
 
-export async function start(env: Environment): Promise<void> {
+export async function start(env: Environment, demo?: Required<Simulation>): Promise<void> {
   const { HOST, PORT, ADMIN_PASSWORD } = readSettings(serverSettings, env);
   const { app, context } = await createServer({ env, webRoot: WEB_ROOT });
 
@@ -16,6 +17,8 @@ export async function start(env: Environment): Promise<void> {
       ADMIN_PASSWORD ? 'Sign in as "admin".' : `Sign in as "admin" with the password ${password} (shown only now).`,
     );
   }
-  console.log(`Retail CRM is at ${await app.listen({ host: HOST, port: PORT })}`);
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
+  const url = await app.listen({ host: HOST, port: PORT });
+  await demo?.ready({ url, context });
+  console.log([...(demo?.notes ?? []), `Retail CRM is at ${url}`].join('\n'));
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close().then(demo?.stop));
 }

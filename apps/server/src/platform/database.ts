@@ -20,10 +20,10 @@ export const bit = (on: boolean): Bit => (on ? 1 : 0);
 
 export type DatabaseTarget = { kind: 'sqlite'; file: string } | { kind: 'postgres'; url: string };
 
+export const sqliteFileIn = (folder: string): string => join(folder, 'retail-crm.db');
+
 export function targetOf({ DATABASE_URL, DATA_DIR }: ServerSettings): DatabaseTarget {
-  return DATABASE_URL
-    ? { kind: 'postgres', url: DATABASE_URL }
-    : { kind: 'sqlite', file: join(DATA_DIR, 'retail-crm.db') };
+  return DATABASE_URL ? { kind: 'postgres', url: DATABASE_URL } : { kind: 'sqlite', file: sqliteFileIn(DATA_DIR) };
 }
 
 function safeInteger(text: string): number {
