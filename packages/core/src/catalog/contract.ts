@@ -48,6 +48,7 @@ export const productRow = z
   .describe('id, name, article, barcodes, group, unit, price, stock, pinned, archived');
 export type ProductRow = z.output<typeof productRow>;
 
+export const MAX_BARCODES = 50;
 export const barcode = requiredText(128);
 export const stockLevel = z.int().min(-1e12).max(1e12);
 
@@ -56,7 +57,7 @@ export const productFields = z.object({
   price: money,
   article: optionalText(100),
   barcode: optionalText(128),
-  barcodes: z.array(barcode).max(50).optional(),
+  barcodes: z.array(barcode).max(MAX_BARCODES).optional(),
   group: optionalText(255),
   unit: unit.optional(),
   cost: money.nullable().optional(),
@@ -79,22 +80,31 @@ export const barcodesOf = (input: Pick<ProductInput, 'barcode' | 'barcodes'>): s
   ...new Set([...(input.barcode ? [input.barcode] : []), ...(input.barcodes ?? [])]),
 ];
 
-export const stockMoveInput = z.object({
-  id,
-  kind: z.enum(['receive', 'count']).describe('"receive" adds qty; "count" sets the stock to qty'),
-  qty: stockLevel,
-  reason,
-});
+export const stockMoveInput = z
+  .object({
+    id,
+    kind: z.enum(['receive', 'count']).describe('"receive" adds qty; "count" sets the stock to qty'),
+    qty: stockLevel,
+    reason,
+  })
+  .refine(({ kind, qty }) => kind === 'count' || qty > 0, {
+    path: ['qty'],
+    error: 'The amount must be above zero',
+    params: { code: 'amount_zero' },
+  });
+export type StockMoveInput = z.output<typeof stockMoveInput>;
 
 export const stockMove = z.object({
   id: z.string(),
   productId: z.string(),
   userName: z.string(),
+  kind: z.enum(['receive', 'count', 'edit', 'import']),
   change: z.int(),
   stock: z.int(),
   reason: z.string(),
   createdAt: z.string(),
 });
+export type StockMove = z.output<typeof stockMove>;
 
 export const catalogErrors = defineErrors({
   barcode_taken: [409, 'The barcode {{barcode}} belongs to "{{name}}".'],

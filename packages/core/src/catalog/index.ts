@@ -1,2 +1,3 @@
 export * from './contract.ts';
 export * from './shelf.ts';
+export * from './transfer.ts';

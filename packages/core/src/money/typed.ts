@@ -27,16 +27,49 @@ function splitNumber(text: string): { whole: string; fraction: string } | undefi
   return parts ? { whole: (parts[1] ?? '').replace(/\D/g, '') || '0', fraction: parts[2] ?? '' } : undefined;
 }
 
-/** Reads an amount as people type or paste it: "1 250 000", "12,5", "1,250.50", "4 850р.". */
-export function readAmount(typed: string): Money {
+export type DecimalMark = '.' | ',';
+
+const withoutCurrency = (text: string) => text.replace(CURRENCY_AT_AN_END, '').trim();
+
+/** "1,250" is a thousand and more to some and just over one to others. */
+const unclearMarkIn = (bare: string) => /^[1-9]\d{0,2}([.,])\d{3}$/.exec(bare)?.[1];
+
+/** The decimal mark that a number proves its writer uses: "," for "12,5" and for "1.250.000", none for "1,250". */
+export function decimalMarkIn(typed: string): DecimalMark | undefined {
+  const bare = withoutCurrency(typed.trim().slice(0, LONGEST_AMOUNT));
+  const [last, previous] = (bare.match(/[.,]/g) ?? []).reverse();
+  if (!last || unclearMarkIn(bare) || !splitNumber(bare)) return undefined;
+  return (last === '.') === (last !== previous) ? '.' : ',';
+}
+
+/**
+ * Reads an amount as people type or paste it: "1 250 000", "12,5", "1,250.50", "4 850р.".
+ * "1,250" is read only when the decimal mark is known to be the point.
+ */
+export function readAmount(typed: string, decimalMark?: DecimalMark): Money {
   const text = typed.trim().slice(0, LONGEST_AMOUNT);
-  const bare = text.replace(CURRENCY_AT_AN_END, '').trim();
-  // "1,250" is a thousand and more to some and just over one to others.
-  if (/^[1-9]\d{0,2}[.,]\d{3}$/.test(bare)) throw moneyErrors.amount_unclear({ text });
-  const number = text.length < LONGEST_AMOUNT ? splitNumber(bare) : undefined;
+  const bare = withoutCurrency(text);
+  const unclear = unclearMarkIn(bare);
+  if (unclear && (decimalMark ?? unclear) === unclear) throw moneyErrors.amount_unclear({ text });
+  const number = text.length < LONGEST_AMOUNT ? splitNumber(unclear ? bare.replace(unclear, '') : bare) : undefined;
   if (!number) throw moneyErrors.amount_unreadable({ text });
   if (/[1-9]/.test(number.fraction.slice(2))) throw moneyErrors.amount_too_precise({ text });
   return withinLimit(toMoney(`${number.whole}.${number.fraction}0`));
+}
+
+/** Reads a stock level into pieces or grams. Unlike a sold quantity it may be negative, grouped, or "5.000" for five. */
+export function readStock(typed: string, unit: Unit, decimalMark?: DecimalMark): number {
+  const text = typed.trim().slice(0, LONGEST_AMOUNT);
+  const bare = text.replace(/^[-−]/, '');
+  const unclear = unclearMarkIn(bare);
+  if (unclear && !decimalMark && unit === 'piece') throw moneyErrors.amount_unclear({ text });
+  const number = splitNumber(unclear && decimalMark && decimalMark !== unclear ? bare.replace(unclear, '') : bare);
+  const decimals = unit === 'kg' ? 3 : 0;
+  if (!number || number.whole.length > 9 || /[1-9]/.test(number.fraction.slice(decimals))) {
+    throw moneyErrors.quantity_unreadable({ text });
+  }
+  const level = Number(number.whole + number.fraction.slice(0, decimals).padEnd(decimals, '0'));
+  return bare === text ? level : 0 - level;
 }
 
 export function withinLimit(amount: Money): Money {

@@ -6,7 +6,7 @@ import type { Database, Trx } from '../../platform/database.ts';
 import type { Actor } from '../../platform/route.ts';
 import { checkBranch, lockBranch, repeatOf, type BranchRow } from '../branches/index.ts';
 import { notifyAdmins } from '../notifications/index.ts';
-import { logStockMove } from './stock.ts';
+import { stockMoveRow } from './stock.ts';
 import { toColumns, toProduct } from './store.ts';
 
 export const findProduct = (db: Database, id: string) =>
@@ -93,7 +93,9 @@ export function updateProduct(actor: Actor, id: string, change: ProductChange): 
     // Queued sales count this product in the old unit, and would be off a thousandfold.
     if (change.unit && change.unit !== before.unit) throw catalogErrors.unit_fixed();
 
-    const barcodes = 'barcode' in change || 'barcodes' in change ? barcodesOf(change) : before.barcodes;
+    // `barcode` alone stands for the first one, and leaves the others.
+    const kept = before.barcodes.slice('barcode' in change ? 1 : 0);
+    const barcodes = barcodesOf({ barcodes: kept, ...change });
     const product = {
       ...before,
       ...change,
@@ -113,11 +115,8 @@ export function updateProduct(actor: Actor, id: string, change: ProductChange): 
       .execute();
     await saveBarcodeKeys(trx, product);
     if (product.stock !== row.stock) {
-      await logStockMove(trx, actor, row, {
-        id: randomUUID(),
-        stock: product.stock,
-        reason: 'Edited with the product',
-      });
+      const move = stockMoveRow(actor, row, { kind: 'edit', stock: product.stock });
+      await trx.insertInto('stock_moves').values(move).execute();
     }
     return toProduct(columns, actor.user);
   });

@@ -1,12 +1,13 @@
-import { catalogApi } from '@crm/core/catalog';
+import { catalogApi, stockLevel } from '@crm/core/catalog';
 import { found } from '@crm/core/contract';
 import type { Feature } from '../../platform/context.ts';
 import { paginate } from '../../platform/paging.ts';
-import { route } from '../../platform/route.ts';
+import { parseInput, route } from '../../platform/route.ts';
 import { checkBranch, feedCursor, readFeedCursor, repeatOf, visibleBranch } from '../branches/index.ts';
 import { createProduct, findProduct, lockProduct, updateProduct } from './products.ts';
-import { logStockMove, shiftStock } from './stock.ts';
-import { toFeedRow, toProduct } from './store.ts';
+import { shiftStock, stockMoveRow } from './stock.ts';
+import { changedAfter, toFeedRow, toProduct } from './store.ts';
+import { transferRoutes } from './transfer/routes.ts';
 
 /** A page is stored by the phone as one value, which Android caps at about 2 MB. */
 const FEED_PAGE = 2000;
@@ -35,17 +36,16 @@ export const catalog: Feature = {
         const stored = await trx.selectFrom('stock_moves').selectAll().where('id', '=', id).executeTakeFirst();
         if (stored) return { ...repeatOf(call.user, stored), userName: call.user.name };
 
-        const move = await logStockMove(trx, call, row, {
-          id,
-          reason,
-          stock: kind === 'receive' ? row.stock + qty : qty,
-        });
+        const stock = parseInput(stockLevel, kind === 'receive' ? row.stock + qty : qty);
+        const move = stockMoveRow(call, row, { id, kind, reason, stock });
+        await trx.insertInto('stock_moves').values(move).execute();
         await shiftStock(trx, branch.seq, [[row.id, move.change]]);
         return { ...move, userName: call.user.name };
       }),
     ),
 
-    route(catalogApi.stockMoves, ({ db, params, query }) => {
+    route(catalogApi.stockMoves, async ({ db, params, query }) => {
+      found(await findProduct(db, params.id));
       const moves = db
         .selectFrom('stock_moves')
         .innerJoin('users', 'users.id', 'userId')
@@ -58,17 +58,11 @@ export const catalog: Feature = {
     route(catalogApi.changes, async (call) => {
       const branch = await visibleBranch(call, call.query.branchId);
       const from = readFeedCursor(branch, call.query.cursor);
-      const rows = await call.db
-        .selectFrom('products')
-        .selectAll()
-        .where('branchId', '=', branch.id)
-        .where((eb) => eb(eb.refTuple('seq', 'id'), '>', eb.tuple(from.seq, from.id)))
-        .orderBy('seq')
-        .orderBy('id')
-        .limit(FEED_PAGE)
-        .execute();
+      const rows = await changedAfter(call.db, branch.id, from, FEED_PAGE);
       const cursor = feedCursor(branch, rows.at(-1) ?? from);
       return { rows: rows.map(toFeedRow), cursor, more: rows.length === FEED_PAGE, restart: from.restart };
     }),
+
+    ...transferRoutes,
   ],
 };

@@ -1,4 +1,6 @@
+import type { StockMove } from '@crm/core/catalog';
 import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import type { Trx } from '../../platform/database.ts';
 import type { Actor } from '../../platform/route.ts';
 import type { ProductColumns } from './store.ts';
@@ -12,19 +14,11 @@ export async function shiftStock(trx: Trx, seq: number, changes: [productId: str
   `.execute(trx);
 }
 
-export async function logStockMove(
-  trx: Trx,
+export function stockMoveRow(
   { user, now }: Actor,
-  before: ProductColumns,
-  move: { id: string; stock: number; reason: string },
+  before: Pick<ProductColumns, 'id' | 'stock'>,
+  { id = randomUUID(), reason = '', ...move }: Pick<StockMove, 'kind' | 'stock'> & { id?: string; reason?: string },
 ) {
-  const row = {
-    ...move,
-    productId: before.id,
-    userId: user.id,
-    change: move.stock - before.stock,
-    createdAt: now().toISOString(),
-  };
-  await trx.insertInto('stock_moves').values(row).execute();
-  return row;
+  const change = move.stock - before.stock;
+  return { ...move, id, reason, change, productId: before.id, userId: user.id, createdAt: now().toISOString() };
 }

@@ -79,12 +79,19 @@ create table stock_moves (
   id text primary key,
   "productId" text not null references products,
   "userId" text not null references users,
+  kind text not null,
   change bigint not null,
   stock bigint not null,
   reason text not null,
   "createdAt" text not null
 );
 create index stock_moves_by_product on stock_moves ("productId", "createdAt", id);
+
+create table import_progress (
+  id text primary key,
+  done integer not null,
+  total integer not null
+);
 
 create table shifts (
   id text primary key,

@@ -1,0 +1,4 @@
+import { defineJob } from '../../../platform/jobs.ts';
+import { readFile } from './read-file.ts';
+
+export const readFileJob = defineJob(readFile);
