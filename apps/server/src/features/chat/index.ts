@@ -1,3 +1,2 @@
-import type { Feature } from '../../platform/context.ts';
-
-export const chat: Feature = { routes: [] };
+export { maySeePhoto } from './messages.ts';
+export { chat } from './routes.ts';

@@ -1,3 +1,2 @@
-import type { Feature } from '../../platform/context.ts';
-
-export const media: Feature = { routes: [] };
+export { mediaFeature } from './routes.ts';
+export { deleteImages, findImage, storeImage } from './store.ts';
