@@ -90,7 +90,7 @@ export const reportWords: Record<Language, ReportWords> = {
       surplus: 'Излишек',
       not_counted: 'Без пересчёта',
       opening_differs: 'Начало не сходится',
-      voids: 'Отмены',
+      voids: 'Аннулирования',
       returns: 'Возвраты',
       price_changed: 'Изменённые цены',
       odd_rounding: 'Необычное округление',

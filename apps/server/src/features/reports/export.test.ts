@@ -37,12 +37,12 @@ test("a period's reports and cash entries export as a workbook, with users' text
       Карта: 99999999999.99,
       'Должно быть': 749.5,
       Разница: -49.5,
-      Замечания: 'Недостача, Отмены',
+      Замечания: 'Недостача, Аннулирования',
     },
   ]);
   const [kept, voided, ...others] = utils.sheet_to_json(Sheets['Кассовые операции']);
   expect(kept).toMatchObject({ Время: '2024-02-01 01:15', Сумма: -250.5, Номер: '007', Комментарий: '=1+1' });
-  expect(voided).toMatchObject({ 'Отменённая сумма': -9, 'Причина отмены': 'Typo' });
+  expect(voided).toMatchObject({ 'Аннулированная сумма': -9, 'Причина аннулирования': 'Typo' });
   expect(voided).not.toHaveProperty('Сумма');
   expect(others).toEqual([]);
   expect(Object.values(Sheets).flatMap((sheet) => Object.values(sheet).filter((cell) => cell.f))).toEqual([]);
