@@ -3,14 +3,14 @@ import { analytics } from './analytics/index.ts';
 import { auth } from './auth/index.ts';
 import { branches } from './branches/index.ts';
 import { cameras } from './cameras/index.ts';
-import { cash } from './cash/index.ts';
+import { cash, entryPostings } from './cash/index.ts';
 import { catalog } from './catalog/index.ts';
 import { chat } from './chat/index.ts';
 import { debts } from './debts/index.ts';
-import { fleet } from './fleet/index.ts';
+import { fleetFeature } from './fleet/index.ts';
 import { media } from './media/index.ts';
 import { notifications } from './notifications/index.ts';
-import { payme } from './payme/index.ts';
+import { payme, receiptPostings } from './payme/index.ts';
 import { payroll } from './payroll/index.ts';
 import { reports } from './reports/index.ts';
 import { sales } from './sales/index.ts';
@@ -19,6 +19,8 @@ import { staff } from './staff/index.ts';
 import { syncFeature } from './sync/index.ts';
 import { system } from './system/index.ts';
 import { tasks } from './tasks/index.ts';
+
+const fleet = fleetFeature({ cash: entryPostings, payme: receiptPostings });
 
 const till = [auth, staff, branches, catalog, shifts, sales, cash, debts, reports, notifications];
 const office = [tasks, payroll, analytics, chat, media, fleet, payme, cameras];

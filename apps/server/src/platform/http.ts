@@ -69,6 +69,7 @@ async function serveApi(api: FastifyInstance, context: Context, { routes, authen
         reply.header('cache-control', 'no-store');
         if (endpoint.access !== 'public') request.user = await authenticate(context, request);
         checkAccess(endpoint, request.user);
+        if (endpoint.rawBody) request.headers['content-type'] = 'application/octet-stream';
       },
       handler(request, reply) {
         const { user, params, query, body } = request;

@@ -117,5 +117,13 @@ export const cashApi = {
     query: inShift,
     reply: pageOf(cashOperation),
   }),
+  retry: endpoint({
+    method: 'POST',
+    path: '/cash-operations/:id/retry',
+    access: 'staff',
+    summary: "Queue an entry's failed fleet posting again",
+    params: byId,
+    reply: cashOperation,
+  }),
   void: voidEndpoint('cash-operations', 'a cash entry', cashOperation),
 };

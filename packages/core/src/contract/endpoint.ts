@@ -11,6 +11,8 @@ export interface Endpoint {
   body?: z.ZodType;
   /** The body is multipart, with one `file` of at most this size. */
   upload?: { maxBytes: number };
+  /** The handler gets the body as bytes, whatever type it claims to be. */
+  rawBody?: true;
   /** Left out when the reply is a file. */
   reply?: z.ZodType;
   /** A phone may queue it and send it through `POST /sync`. */

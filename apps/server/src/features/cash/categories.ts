@@ -1,8 +1,9 @@
-import { cashField, type CashCategory, type CashKind, type CategoryFields } from '@crm/core/cash';
+import { cashErrors, cashField, type CashCategory, type CashKind, type CategoryFields } from '@crm/core/cash';
 import { commonErrors, found } from '@crm/core/contract';
 import { randomUUID } from 'node:crypto';
 import { bit, fromJson, type Bit, type Database } from '../../platform/database.ts';
-import { lockBranch } from '../branches/index.ts';
+import type { Actor } from '../../platform/route.ts';
+import { checkBranch, lockBranch } from '../branches/index.ts';
 
 interface CategoryRow {
   id: string;
@@ -63,6 +64,12 @@ export async function categoriesIn(db: Database, branchId: string): Promise<Cash
 
 const findRow = (db: Database, id: string) =>
   db.selectFrom('cash_categories').selectAll().where('id', '=', id).executeTakeFirst();
+
+export async function checkFleetCategory({ db, user }: Actor, id: string): Promise<void> {
+  const category = toCategory(found(await findRow(db, id)));
+  checkBranch(user, category.branchId);
+  if (!category.fields.includes('driver')) throw cashErrors.not_a_fleet_category();
+}
 
 const DEFAULTS = { icon: null, order: 0, requiredFields: [], tariffs: [], isTransfer: false, archived: false, uses: 0 };
 

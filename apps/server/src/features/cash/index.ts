@@ -1,3 +1,4 @@
 export { cash } from './routes.ts';
 export { categoriesIn } from './categories.ts';
 export { toCashOperation } from './operations.ts';
+export { entryPostings } from './postings.ts';

@@ -1,10 +1,15 @@
 import { cashErrors, newCashOperation, type CashOperation, type CashOperationInput } from '@crm/core/cash';
+import { found } from '@crm/core/contract';
+import { fleetErrors } from '@crm/core/fleet';
 import { fromMinor, toMinor } from '@crm/core/money';
 import type { ShiftRecord } from '@crm/core/shifts';
 import { bit, type Bit, type Database } from '../../platform/database.ts';
 import type { Actor } from '../../platform/route.ts';
+import { checkOwner } from '../branches/index.ts';
+import { latestPosting, retryPosting } from '../fleet/index.ts';
 import { addRecord, toRecord, toRecordColumns, type RecordColumns, type Voidable } from '../shifts/index.ts';
 import { toCategory } from './categories.ts';
+import { entryPostings, postEntry, reverseEntry } from './postings.ts';
 
 type OperationRow = RecordColumns &
   Omit<CashOperation, keyof ShiftRecord | 'amount' | 'isTransfer'> & { amount: number; isTransfer: Bit };
@@ -47,6 +52,7 @@ export function recordOperation(actor: Actor, input: CashOperationInput): Promis
         isTransfer: bit(entry.isTransfer),
       })
       .execute();
+    await postEntry(trx, entry, actor.now());
     return entry;
   });
 }
@@ -54,5 +60,16 @@ export function recordOperation(actor: Actor, input: CashOperationInput): Promis
 export const voidableOperation: Voidable<CashOperation> = {
   table: 'cash_operations',
   find: findOperation,
-  undo: () => Promise.resolve(),
+  undo: ({ trx }, entry, now) => reverseEntry(trx, entry, now),
 };
+
+/** Retrying changes no figure of the shift, so it is allowed even after approval. */
+export function retryOperation({ db, user, now }: Actor, id: string): Promise<CashOperation> {
+  return db.transaction().execute(async (trx) => {
+    const entry = found(await findOperation(trx, id));
+    checkOwner(user, entry.userId);
+    if (!entry.driverId) throw fleetErrors.posting_not_failed();
+    await entryPostings.amend(trx, id, async () => retryPosting(trx, (await latestPosting(trx, id)).id, now()));
+    return found(await findOperation(trx, id));
+  });
+}

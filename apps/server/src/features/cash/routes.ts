@@ -1,11 +1,13 @@
 import { cashApi } from '@crm/core/cash';
+import { fleetApi } from '@crm/core/fleet';
 import type { Feature } from '../../platform/context.ts';
 import { paginate } from '../../platform/paging.ts';
 import { route } from '../../platform/route.ts';
 import { visibleBranch } from '../branches/index.ts';
+import { lookUpDrivers } from '../fleet/index.ts';
 import { visibleShift, voidRecord } from '../shifts/index.ts';
-import { createCategory, selectCategories, toCategory, updateCategory } from './categories.ts';
-import { recordOperation, toCashOperation, voidableOperation } from './operations.ts';
+import { checkFleetCategory, createCategory, selectCategories, toCategory, updateCategory } from './categories.ts';
+import { recordOperation, retryOperation, toCashOperation, voidableOperation } from './operations.ts';
 
 export const cash: Feature = {
   routes: [
@@ -21,6 +23,11 @@ export const cash: Feature = {
 
     route(cashApi.create, (call) => recordOperation(call, call.body)),
     route(cashApi.void, (call) => voidRecord(call, call.params.id, call.body, voidableOperation)),
+    route(cashApi.retry, (call) => retryOperation(call, call.params.id)),
+    route(fleetApi.lookup, async (call) => {
+      await checkFleetCategory(call, call.query.categoryId);
+      return lookUpDrivers(call.db, call.query);
+    }),
     route(cashApi.list, async (call) => {
       const shift = await visibleShift(call, call.query.shiftId);
       const entries = call.db.selectFrom('cash_operations').selectAll().where('shiftId', '=', shift.id);

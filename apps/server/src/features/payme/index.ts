@@ -1,3 +1,2 @@
-import type { Feature } from '../../platform/context.ts';
-
-export const payme: Feature = { routes: [] };
+export { receiptPostings } from './credits.ts';
+export { payme } from './routes.ts';

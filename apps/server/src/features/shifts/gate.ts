@@ -91,7 +91,7 @@ export interface Voidable<T> {
   table: RecordTable;
   find: Finder<T>;
   /** Takes back the record's effects, or refuses because a later record rests on it. */
-  undo: (write: ShiftWrite, record: T) => Promise<void>;
+  undo: (write: ShiftWrite, record: T, now: Date) => Promise<void>;
 }
 
 /** Voiding twice has the effect of voiding once. */
@@ -114,7 +114,7 @@ export function voidRecord<T extends ShiftRecord>(
       voided: { reason: input.reason, userId: user.id, at },
     };
     await storeVoid(write, table, id, voided);
-    await undo(write, voided);
+    await undo(write, voided, now());
     if (marks.includes('late')) await noteLate(actor, write);
     return found(await find(trx, id));
   });
