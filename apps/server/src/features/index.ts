@@ -5,10 +5,10 @@ import { branches } from './branches/index.ts';
 import { cameras } from './cameras/index.ts';
 import { cash, entryPostings } from './cash/index.ts';
 import { catalog } from './catalog/index.ts';
-import { chat } from './chat/index.ts';
+import { chat, maySeePhoto } from './chat/index.ts';
 import { debts } from './debts/index.ts';
 import { fleetFeature } from './fleet/index.ts';
-import { media } from './media/index.ts';
+import { mediaFeature } from './media/index.ts';
 import { notifications } from './notifications/index.ts';
 import { payme, receiptPostings } from './payme/index.ts';
 import { payroll } from './payroll/index.ts';
@@ -23,6 +23,6 @@ import { tasks } from './tasks/index.ts';
 const fleet = fleetFeature({ cash: entryPostings, payme: receiptPostings });
 
 const till = [auth, staff, branches, catalog, shifts, sales, cash, debts, reports, notifications];
-const office = [tasks, payroll, analytics, chat, media, fleet, payme, cameras];
+const office = [tasks, payroll, analytics, chat, mediaFeature(maySeePhoto), fleet, payme, cameras];
 
 export const features: Feature[] = [system, ...till, syncFeature(till.flatMap((feature) => feature.routes)), ...office];

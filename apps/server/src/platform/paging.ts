@@ -42,3 +42,26 @@ export async function paginate<Db, Table extends keyof Db, Row, Item>(
     nextCursor: last ? encodeCursor(by.map((column) => last[column.slice(column.indexOf('.') + 1)])) : null,
   };
 }
+
+type SortKey = (string | number)[];
+
+function compareKeys(a: SortKey, b: SortKey): number {
+  const at = a.findIndex((value, index) => value !== b[index]);
+  if (at < 0) return 0;
+  return (a[at] ?? '') < (b[at] ?? '') ? -1 : 1;
+}
+
+/** The same paging for a list that is already in memory, in ascending order of a key that is unique. */
+export function paginateList<Item>(
+  list: Item[],
+  { cursor, limit }: PageQuery,
+  keyOf: (item: Item) => SortKey,
+): Page<Item> {
+  const keyed = list.map((item) => ({ item, key: keyOf(item) }));
+  const after = cursor && keyed[0] && decodeCursor(cursor, keyed[0].key.length);
+  const rest = keyed
+    .filter(({ key }) => !after || compareKeys(key, after) > 0)
+    .sort((a, b) => compareKeys(a.key, b.key));
+  const last = rest.length > limit ? rest[limit - 1] : undefined;
+  return { items: rest.slice(0, limit).map(({ item }) => item), nextCursor: last ? encodeCursor(last.key) : null };
+}

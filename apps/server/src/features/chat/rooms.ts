@@ -39,7 +39,7 @@ export async function roomsOf({ db, user }: Actor): Promise<NamedRoom[]> {
         eb(
           'other.id',
           '=',
-          eb.case().when('firstUserId', '=', user.id).thenRef('secondUserId').elseRef('firstUserId').end(),
+          eb.case().when('firstUserId', '=', user.id).then(eb.ref('secondUserId')).else(eb.ref('firstUserId')).end(),
         ),
       ),
     )

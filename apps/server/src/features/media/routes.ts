@@ -19,7 +19,9 @@ export const mediaFeature = (isSharedWith: (actor: Actor, key: string) => Promis
       const isOwn = userId === null ? user.role === 'admin' : userId === user.id;
       if (!isOwn && !(await isSharedWith(call, params.key))) throw commonErrors.forbidden();
 
-      const { bytes } = found(await db.selectFrom('media').select('bytes').where('key', '=', params.key).executeTakeFirst());
+      const { bytes } = found(
+        await db.selectFrom('media').select('bytes').where('key', '=', params.key).executeTakeFirst(),
+      );
       // Phones are shared, so a cached copy must not outlive the session that fetched it.
       reply.header('cache-control', 'private, max-age=86400, immutable').header('vary', 'authorization').type(type);
       return bytes;
