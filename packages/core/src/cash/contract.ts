@@ -16,7 +16,7 @@ export const cashCategory = z.object({
   kind: cashKind,
   name: z.string(),
   icon: z.string().nullable(),
-  order: z.int(),
+  order: z.int().describe('Its fixed place on the till, from 1. With 0 it follows those, by use'),
   fields: z.array(cashField),
   requiredFields: z.array(cashField),
   tariffs: z.array(z.string()),

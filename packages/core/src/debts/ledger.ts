@@ -10,7 +10,8 @@ const byText = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
 export function ledgerOf(debts: Iterable<DebtRecord>, payments: Iterable<DebtPayment>, today: Day): Debt[] {
   const paid = new Map<string, Money>();
   for (const payment of payments) {
-    if (isLive(payment)) paid.set(payment.debtId, add(paid.get(payment.debtId) ?? ZERO, payment.amount));
+    const earlier = paid.get(payment.debtId);
+    if (isLive(payment)) paid.set(payment.debtId, earlier ? add(earlier, payment.amount) : payment.amount);
   }
   const rank = ({ priority, status }: Debt) => debtRank(priority, status === 'open');
   return Array.from(debts, (debt) => withBalance(debt, paid.get(debt.id) ?? ZERO, today)).sort(

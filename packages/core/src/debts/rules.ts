@@ -1,4 +1,4 @@
-import { compare, subtract, sum, ZERO, type Money } from '../money/index.ts';
+import { compare, isPositive, subtract, sum, ZERO, type Money } from '../money/index.ts';
 import { isLive, type ShiftRecord } from '../shifts/index.ts';
 import type { Day } from '../time/index.ts';
 import {
@@ -47,12 +47,12 @@ export function newDebt(
 export const paidBy = (payments: DebtPayment[]): Money => sum(payments.filter(isLive).map((payment) => payment.amount));
 
 export const remainingOf = (debt: DebtRecord, paid: Money): Money =>
-  isLive(debt) ? subtract(debt.amount, paid) : ZERO;
+  isLive(debt) && paid !== debt.amount ? subtract(debt.amount, paid) : ZERO;
 
 /** `today` is the branch's date. Due today is not overdue. */
 export function withBalance(debt: DebtRecord, paid: Money, today: Day): Debt {
   const remaining = remainingOf(debt, paid);
-  const isOpen = compare(remaining, ZERO) > 0;
+  const isOpen = isPositive(remaining);
   return { ...debt, paid, remaining, status: isOpen ? 'open' : 'closed', overdue: isOpen && debt.dueDate < today };
 }
 
