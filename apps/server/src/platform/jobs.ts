@@ -38,7 +38,8 @@ export function runJob<J extends Job<never, unknown>>(
   // Source and bundle both keep this module one folder below the root that holds `features`.
   const extension = extname(import.meta.url);
   const child = fork(new URL(`../features/${name}.job${extension}`, import.meta.url), {
-    execArgv: extension === '.ts' ? ['--import', 'tsx'] : [],
+    // A job makes garbage fast, and with a larger young heap spends a fraction of the time collecting it.
+    execArgv: ['--max-semi-space-size=64', ...(extension === '.ts' ? ['--import', 'tsx'] : [])],
     serialization: 'advanced',
     timeout: JOB_TIME_LIMIT_MS,
   });

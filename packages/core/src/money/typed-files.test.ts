@@ -21,6 +21,7 @@ test('stock is read into pieces or grams', () => {
     1200, -11, 1200,
   ]);
   expect([readStock('1,25', 'kg'), readStock('1.250', 'kg'), readStock('-0', 'kg')]).toEqual([1250, 1250, 0]);
+  expect([readStock('(3)', 'piece'), readStock('3-', 'piece')]).toEqual([-3, -3]);
   expect(() => readStock('1,000', 'piece')).toThrow(/unclear/);
   for (const text of ['0.5', 'many', '', '9999999999'])
     expect(() => readStock(text, 'piece')).toThrow(/not a quantity/);

@@ -1,5 +1,5 @@
 import { defineErrors } from '../contract/index.ts';
-import { compare, GRAMS_PER_KG, MAX_MONEY, toMoney, type Money, type Unit } from './arithmetic.ts';
+import { compare, GRAMS_PER_KG, MAX_MONEY, type Money, type Unit } from './arithmetic.ts';
 import { MAX_QUANTITY } from './schemas.ts';
 
 export const moneyErrors = defineErrors({
@@ -54,13 +54,15 @@ export function readAmount(typed: string, decimalMark?: DecimalMark): Money {
   const number = text.length < LONGEST_AMOUNT ? splitNumber(unclear ? bare.replace(unclear, '') : bare) : undefined;
   if (!number) throw moneyErrors.amount_unreadable({ text });
   if (/[1-9]/.test(number.fraction.slice(2))) throw moneyErrors.amount_too_precise({ text });
-  return withinLimit(toMoney(`${number.whole}.${number.fraction}0`));
+  // Nothing is left to round, and an import reads 200,000 of these.
+  const amount = `${number.whole.replace(/^0+(?=\d)/, '')}.${number.fraction.padEnd(2, '0').slice(0, 2)}`;
+  return amount.length < MAX_MONEY.length ? amount : withinLimit(amount);
 }
 
 /** Reads a stock level into pieces or grams. Unlike a sold quantity it may be negative, grouped, or "5.000" for five. */
 export function readStock(typed: string, unit: Unit, decimalMark?: DecimalMark): number {
   const text = typed.trim().slice(0, LONGEST_AMOUNT);
-  const bare = text.replace(/^[-−]/, '');
+  const bare = text.replace(/^[-−](.*)$|^(.*)-$|^\((.*)\)$/, '$1$2$3');
   const unclear = unclearMarkIn(bare);
   if (unclear && !decimalMark && unit === 'piece') throw moneyErrors.amount_unclear({ text });
   const number = splitNumber(unclear && decimalMark && decimalMark !== unclear ? bare.replace(unclear, '') : bare);

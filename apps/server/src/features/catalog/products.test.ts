@@ -30,6 +30,12 @@ describe('products', () => {
     await (await openShop(server.admin)).product({ barcode: rival.barcode });
   });
 
+  test('two short local labels that expand to one GTIN are still two barcodes', async () => {
+    const shop = await openShop(server.admin);
+    await shop.product({ barcode: '09901207' });
+    expect(await shop.product({ name: 'Sausage', barcode: '09901237' })).toMatchObject({ barcode: '09901237' });
+  });
+
   test('of several products that claim one barcode at once, one gets it', async () => {
     const { branch } = await openShop(server.admin);
     const body = { branchId: branch.id, name: 'Tea', price: '1', barcode: '47800557' };

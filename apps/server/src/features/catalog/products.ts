@@ -1,5 +1,11 @@
-import { barcodeKeys } from '@crm/core/barcode';
-import { barcodesOf, catalogErrors, type Product, type ProductChange, type ProductInput } from '@crm/core/catalog';
+import {
+  barcodesOf,
+  catalogErrors,
+  claimedKeys,
+  type Product,
+  type ProductChange,
+  type ProductInput,
+} from '@crm/core/catalog';
 import { commonErrors, found } from '@crm/core/contract';
 import { randomUUID } from 'node:crypto';
 import type { Database, Trx } from '../../platform/database.ts';
@@ -26,7 +32,7 @@ async function firstTakenBarcode(trx: Trx, { id, branchId, barcodes }: Labelled)
       .innerJoin('products', 'products.id', 'productId')
       .select('name')
       .where('barcode_keys.branchId', '=', branchId)
-      .where('key', 'in', barcodeKeys(barcode))
+      .where('key', 'in', claimedKeys(barcode))
       .where('productId', '!=', id)
       .executeTakeFirst();
     if (holder) return { barcode, name: holder.name };
@@ -36,7 +42,7 @@ async function firstTakenBarcode(trx: Trx, { id, branchId, barcodes }: Labelled)
 
 /** An archived product gives up its barcodes, so that its successor can take them. */
 export const barcodeKeyRows = ({ id: productId, branchId, barcodes, archived }: Labelled) =>
-  archived ? [] : [...new Set(barcodes.flatMap(barcodeKeys))].map((key) => ({ productId, key, branchId }));
+  archived ? [] : [...new Set(barcodes.flatMap(claimedKeys))].map((key) => ({ productId, key, branchId }));
 
 async function saveBarcodeKeys(trx: Trx, product: Labelled): Promise<void> {
   await trx.deleteFrom('barcode_keys').where('productId', '=', product.id).execute();

@@ -24,15 +24,38 @@ export interface Delivery {
   /** Each is the JSON of one transaction's rows, so that the server never stops to unpack them all at once. */
   batches: string[];
   total: number;
+  /** The numbers of the rows that a preview shows. */
+  sampleRows: number[];
   barcodeKeys: string[];
   repeatedArticles: string[];
   decimalMark?: DecimalMark;
 }
 
 /** Small enough that a sale never waits long behind one transaction. */
-const BATCH_ROWS = 500;
+const BATCH_ROWS = 1000;
+const SAMPLE_ROWS = 5;
+const SORTED_LETTERS = 10;
 
-export const foldText = (text: string): string => text.toLowerCase().replace(/\s+/g, ' ');
+export const foldText = (text: string): string => text.toLowerCase().replace(/\s{2,}|[^\S ]/g, ' ');
+
+/**
+ * Rows in the order of the name index, so that a batch rewrites a few of its pages and not hundreds.
+ * A row that repeats a barcode stays after the one that had it first.
+ */
+function inWritingOrder(rows: Incoming[]): Incoming[] {
+  const placeOfKey = new Map<string, string>();
+  const places = new Map<string, Incoming[]>();
+  for (const row of rows) {
+    let place = row.name.slice(0, SORTED_LETTERS);
+    for (const key of row.keys) {
+      const earlier = placeOfKey.get(key);
+      if (earlier && earlier > place) place = earlier;
+    }
+    for (const key of row.keys) placeOfKey.set(key, place);
+    if (!places.get(place)?.push(row)) places.set(place, [row]);
+  }
+  return [...places.keys()].sort().flatMap((place) => places.get(place) ?? []);
+}
 
 export function toDelivery(rows: Incoming[], decimalMark?: DecimalMark): Delivery {
   const articles = new Set<string>();
@@ -41,11 +64,13 @@ export function toDelivery(rows: Incoming[], decimalMark?: DecimalMark): Deliver
     const article = foldText(row.article);
     if (!row.repeats) (articles.has(article) ? repeated : articles).add(article);
   }
+  const ordered = inWritingOrder(rows);
   const batches = Array.from({ length: Math.ceil(rows.length / BATCH_ROWS) }, (_, index) =>
-    JSON.stringify(rows.slice(index * BATCH_ROWS, (index + 1) * BATCH_ROWS)),
+    JSON.stringify(ordered.slice(index * BATCH_ROWS, (index + 1) * BATCH_ROWS)),
   );
   const barcodeKeys = rows.flatMap((row) => row.keys);
-  return { batches, total: rows.length, barcodeKeys, repeatedArticles: [...repeated], decimalMark };
+  const sampleRows = rows.slice(0, SAMPLE_ROWS).map(({ row }) => row);
+  return { batches, sampleRows, total: rows.length, barcodeKeys, repeatedArticles: [...repeated], decimalMark };
 }
 
 export const toProblem = ({ code, message, params }: Refusal): ImportProblem => ({ code, message, params });

@@ -1,5 +1,11 @@
-import { barcodeKeys } from '@crm/core/barcode';
-import { catalogErrors, importErrors, MAX_BARCODES, type ImportResult, type Product } from '@crm/core/catalog';
+import {
+  catalogErrors,
+  claimedKeys,
+  importErrors,
+  MAX_BARCODES,
+  type ImportResult,
+  type Product,
+} from '@crm/core/catalog';
 import { found } from '@crm/core/contract';
 import { readStock, type DecimalMark } from '@crm/core/money';
 import { randomUUID } from 'node:crypto';
@@ -30,7 +36,6 @@ interface Change {
   after: Stored;
 }
 
-const SAMPLE_ROWS = 5;
 /** Three values a key, within both databases' limit on the values of one statement. */
 const KEYS_A_STATEMENT = 5000;
 
@@ -52,9 +57,9 @@ const blankProduct = (id: string, branchId: string, row: Incoming): Stored => ({
 /** A row adds to a product and overwrites it, but a blank cell never erases anything. */
 function applyRow(product: Stored, row: Incoming, setStock: boolean, decimalMark: DecimalMark | undefined): Stored {
   if (row.unit && row.unit !== product.unit) throw catalogErrors.unit_fixed();
-  const known = product.barcodes.flatMap(barcodeKeys);
+  const known = product.barcodes.flatMap(claimedKeys);
   const added = row.barcodes.filter(
-    (barcode) => !known.length || !barcodeKeys(barcode).some((key) => known.includes(key)),
+    (barcode) => !known.length || !claimedKeys(barcode).some((key) => known.includes(key)),
   );
   const barcodes = [...product.barcodes, ...added];
   if (barcodes.length > MAX_BARCODES) throw importErrors.row_text_invalid({ text: added.join(', ') });
@@ -111,7 +116,7 @@ export async function mergeInto(actor: Actor, delivery: Delivery, options: Merge
   const { db, user } = actor;
   const { branchId, importId } = options;
   const result: ImportResult = { created: 0, updated: 0, unchanged: 0, errors: [] };
-  const sample: Product[] = [];
+  const sample = new Map<number, Product>();
   const failedRows = new Set<number>();
   const matcher = new Matcher(delivery);
 
@@ -126,9 +131,10 @@ export async function mergeInto(actor: Actor, delivery: Delivery, options: Merge
     const base = before ?? blankProduct(newId, branchId, row);
     const setStock = !before || !!options.setStock;
     const after = before && options.addOnly ? before : applyRow(base, row, setStock, delivery.decimalMark);
-    matcher.put(after, row.row);
-    if (sample.length < SAMPLE_ROWS) sample.push({ ...after, barcode: after.barcodes[0] ?? null });
-    return isDeepStrictEqual(before, after) ? undefined : { before, after };
+    const isSame = isDeepStrictEqual(before, after);
+    matcher.put(before && isSame ? before : after, row.row);
+    if (delivery.sampleRows.includes(row.row)) sample.set(row.row, { ...after, barcode: after.barcodes[0] ?? null });
+    return isSame ? undefined : { before, after };
   }
 
   function plan(rows: Incoming[]): Change[] {
@@ -169,7 +175,7 @@ export async function mergeInto(actor: Actor, delivery: Delivery, options: Merge
   } finally {
     if (importId) await db.deleteFrom('import_progress').where('id', '=', importId).execute();
   }
-  return { ...result, sample };
+  return { ...result, sample: delivery.sampleRows.flatMap((row) => sample.get(row) ?? []) };
 }
 
 async function saveProgress(trx: Trx, id: string, { created, updated, errors }: ImportResult, total: number) {

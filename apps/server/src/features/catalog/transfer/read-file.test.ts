@@ -6,7 +6,7 @@ import { readFile } from './read-file.ts';
 
 async function read(content: string | Buffer, mapping = {}) {
   const { delivery, errors, ...rest } = await readFile({ bytes: Buffer.from(content), mapping });
-  const rows = delivery.batches.flatMap((batch) => JSON.parse(batch));
+  const rows = delivery.batches.flatMap((batch) => JSON.parse(batch)).sort((a, b) => a.row - b.row);
   return { ...rest, rows, errors: errors.map(({ row, code }) => `${row} ${code}`) };
 }
 

@@ -1,5 +1,4 @@
-import { barcodeKeys } from '@crm/core/barcode';
-import { importMapping, transferApi, type ImportMapping } from '@crm/core/catalog';
+import { claimedKeys, importMapping, transferApi, type ImportMapping } from '@crm/core/catalog';
 import { commonErrors, Refusal } from '@crm/core/contract';
 import { setImmediate } from 'node:timers/promises';
 import { readUpload, sendDownload } from '../../../platform/files.ts';
@@ -71,7 +70,7 @@ export const transferRoutes = [
     for (const stored of await productsOnSale(call.db, fromBranchId)) {
       const { name, article, barcodes, group, unit, price, cost, pinned } = toProduct(stored, call.user);
       const fields = { name, article, barcodes, unit, price, pinned, group: group ?? '', cost: cost ?? undefined };
-      rows.push({ ...fields, row: rows.length + 1, keys: barcodes.flatMap(barcodeKeys) });
+      rows.push({ ...fields, row: rows.length + 1, keys: barcodes.flatMap(claimedKeys) });
       if (rows.length % ROWS_BETWEEN_PAUSES === 0) await setImmediate();
     }
     const { sample, ...result } = await mergeInto(call, toDelivery(rows), {

@@ -1,5 +1,11 @@
-import { barcodeKeys } from '@crm/core/barcode';
-import { importErrors, MAX_BARCODES, productFields, type ImportField, type RowError } from '@crm/core/catalog';
+import {
+  claimedKeys,
+  importErrors,
+  MAX_BARCODES,
+  productFields,
+  type ImportField,
+  type RowError,
+} from '@crm/core/catalog';
 import { readAmount, toMoney, type DecimalMark, type Money } from '@crm/core/money';
 import { readBarcodes } from './barcode-cell.ts';
 import { toRowError, type Incoming } from './incoming.ts';
@@ -60,7 +66,7 @@ export function readRows(table: Table): { rows: Incoming[]; errors: RowError[] }
     const row: Incoming = {
       row: line.row,
       ...fields,
-      keys: barcodes.flatMap(barcodeKeys),
+      keys: barcodes.flatMap(claimedKeys),
       price: readMoney(price, decimalMark),
     };
     if (isGiven(cost)) row.cost = readCost(cost, decimalMark);

@@ -27,10 +27,11 @@ async function measureArchive(bytes: Buffer): Promise<void> {
   }
 }
 
-async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
+async function readWorkbook(bytes: Buffer, isCompound: boolean): Promise<Sheet[]> {
   // Loaded only here, because loading takes longer than reading most CSV files.
   const xlsx = await import('@e965/xlsx');
-  xlsx.set_cptable(await import('@e965/xlsx/dist/cpexcel'));
+  // Workbooks from before Excel 97, which 1C still writes, hold their text in a code page.
+  if (isCompound) xlsx.set_cptable(await import('@e965/xlsx/dist/cpexcel'));
   const options = { dense: true, cellNF: true, cellDates: true, cellText: false, cellHTML: false, cellFormula: false };
   const book = xlsx.read(bytes, options);
 
@@ -39,9 +40,10 @@ async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
     // A price of 12.05 that became 12 May must be reported, not read as the day's serial number.
     if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '#ERROR';
     if (typeof value !== 'number') return String(value ?? '');
-    const isZeroPadded = typeof format === 'string' && /^0{2,}$/.test(format) && Number.isInteger(value);
     // A spreadsheet keeps 15 digits; what follows is floating-point noise.
-    return isZeroPadded && value < 1e15 ? String(value).padStart(format.length, '0') : Number(value.toPrecision(15));
+    if (!Number.isInteger(value)) return Number(value.toPrecision(15));
+    const isZeroPadded = typeof format === 'string' && /^0{2,}$/.test(format);
+    return isZeroPadded && value < 1e15 ? String(value).padStart(format.length, '0') : value;
   }
 
   return book.SheetNames.map((name) => {
@@ -57,10 +59,11 @@ async function readWorkbook(bytes: Buffer): Promise<Sheet[]> {
 
 /** A file's sheets, told by its content and not its name. A CSV file is one sheet. */
 export async function readSheets(bytes: Buffer): Promise<Sheet[]> {
-  const signature = bytes.subarray(0, 4);
+  const startsWith = (signature: Buffer) => bytes.subarray(0, signature.length).equals(signature);
+  const [isZip, isCompound] = [startsWith(ZIP), startsWith(COMPOUND_FILE)];
   try {
-    if (signature.equals(ZIP)) await measureArchive(bytes);
-    return signature.equals(ZIP) || signature.equals(COMPOUND_FILE) ? await readWorkbook(bytes) : [readCsv(bytes)];
+    if (isZip) await measureArchive(bytes);
+    return isZip || isCompound ? await readWorkbook(bytes, isCompound) : [readCsv(bytes)];
   } catch (error) {
     throw error instanceof Refusal ? error : importErrors.file_unreadable();
   }
