@@ -175,6 +175,7 @@ export async function mergeInto(actor: Actor, delivery: Delivery, options: Merge
   } finally {
     if (importId) await db.deleteFrom('import_progress').where('id', '=', importId).execute();
   }
+  result.errors.sort((a, b) => a.row - b.row);
   return { ...result, sample: delivery.sampleRows.flatMap((row) => sample.get(row) ?? []) };
 }
 
