@@ -1,6 +1,11 @@
 import { afterAll, beforeAll, beforeEach, expect, vi } from 'vitest';
-import { startFleetSimulator, type FleetSimulator } from '../../../../tools/simulators/yandex-fleet/index.ts';
+import {
+  startFleetSimulator,
+  WORK_RULE,
+  type FleetSimulator,
+} from '../../../../tools/simulators/yandex-fleet/index.ts';
 import { startServer, type TestServer } from './server.ts';
+import { uuid } from './shop.ts';
 
 export const SEND = '/v3/parks/driver-profiles/transactions';
 export const STATEMENT = '/driver-profiles/transactions/list';
@@ -45,3 +50,28 @@ export function fleetForTests(prepare: (yandex: FleetSimulator) => void = () => 
   });
   return world;
 }
+
+export const newDriver = () => ({
+  id: uuid(),
+  lastName: 'Sobirov',
+  firstName: 'Anvar',
+  phone: '97 700 12 34',
+  birthDate: '1990-02-03',
+  licenseNumber: uuid().slice(0, 9),
+  licenseCountry: 'UZB',
+  licenseIssued: '2020-01-01',
+  licenseExpires: '2030-01-01',
+  hireDate: '2026-01-01',
+  workRuleId: WORK_RULE,
+});
+export const newCar = (plate: string) => ({
+  id: uuid(),
+  brand: 'Kia',
+  model: 'K5',
+  color: 'black',
+  year: 2022,
+  plate,
+  callSign: plate,
+  transmission: 'automatic',
+  fuel: 'petrol',
+});

@@ -5,7 +5,7 @@ import { parkOf } from './park.ts';
 import type { PostingOwners } from './postings.ts';
 import { refreshDrivers } from './refresh.ts';
 
-const LEAST_IDLE_MS = 20;
+const LEAST_IDLE_MS = 50;
 
 /** Every server process runs both loops; the database decides which of them does a piece of work. */
 export function startBackground(context: Context, owners: PostingOwners): () => Promise<void> {

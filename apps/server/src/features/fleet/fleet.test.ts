@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { WORK_RULE } from '../../../../../tools/simulators/yandex-fleet/index.ts';
-import { eventually, fleetForTests } from '../../testing/fleet.ts';
+import { eventually, fleetForTests, newCar, newDriver } from '../../testing/fleet.ts';
 import { startServer } from '../../testing/server.ts';
 import { openShop, uuid } from '../../testing/shop.ts';
 
@@ -88,34 +88,9 @@ describe('the driver cache', () => {
 });
 
 describe('drivers and cars', () => {
-  const person = () => ({
-    id: uuid(),
-    lastName: 'Sobirov',
-    firstName: 'Anvar',
-    phone: '97 700 12 34',
-    birthDate: '1990-02-03',
-    licenseNumber: uuid().slice(0, 9),
-    licenseCountry: 'UZB',
-    licenseIssued: '2020-01-01',
-    licenseExpires: '2030-01-01',
-    hireDate: '2026-01-01',
-    workRuleId: WORK_RULE,
-  });
-  const car = (plate: string) => ({
-    id: uuid(),
-    brand: 'Kia',
-    model: 'K5',
-    color: 'black',
-    year: 2022,
-    plate,
-    callSign: plate,
-    transmission: 'automatic',
-    fuel: 'petrol',
-  });
-
   it("adds a driver once, and shows the park's words when it refuses", async () => {
     expect((await world.admin.get('/fleet/work-rules')).items).toEqual([{ id: WORK_RULE, name: 'Standard 3%' }]);
-    const input = person();
+    const input = newDriver();
     const added = await world.admin.post('/fleet/drivers', input);
     expect(added).toMatchObject({ name: 'Sobirov Anvar', phone: '+998977001234', carId: null });
     expect((await world.admin.post('/fleet/drivers', input)).driverId).toBe(added.driverId);
@@ -123,15 +98,17 @@ describe('drivers and cars', () => {
       status: 409,
       body: { code: 'fleet_refused', message: expect.stringContaining('licence already exists') },
     });
-    expect(await world.admin.refusal('/fleet/drivers', { ...person(), phone: '123' })).toBe('400 driver_phone_invalid');
+    expect(await world.admin.refusal('/fleet/drivers', { ...newDriver(), phone: '123' })).toBe(
+      '400 driver_phone_invalid',
+    );
   });
 
   it.each([true, false])('links and replaces a car (binding replaces by itself: %s)', async (bindReplaces) => {
     world.yandex.options.bindReplaces = bindReplaces;
-    const { driverId } = await world.admin.post('/fleet/drivers', person());
+    const { driverId } = await world.admin.post('/fleet/drivers', newDriver());
     const link = `/fleet/drivers/${driverId}/car`;
     for (const plate of [`OLD${bindReplaces}`, `NEW${bindReplaces}`]) {
-      const { id } = await world.admin.post('/fleet/cars', car(plate));
+      const { id } = await world.admin.post('/fleet/cars', newCar(plate));
       expect(await found(plate, '/fleet/cars?')).toMatchObject([{ id, color: 'Черный' }]);
       expect(await world.admin.post(link, { carId: id })).toMatchObject({ carId: id, callSign: plate });
     }
