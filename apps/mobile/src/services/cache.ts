@@ -1,4 +1,4 @@
-import { disk } from './disk';
+import { cacheStore } from './cacheStore';
 import { forgiving } from './storage';
 
-export const cache = forgiving(disk);
+export const cache = forgiving(cacheStore);

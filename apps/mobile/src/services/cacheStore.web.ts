@@ -1,9 +1,9 @@
 import { delMany, get, getMany, keys, set } from 'idb-keyval';
-import { forgiving } from './storage';
+import type { Storage } from './storage';
 import { checkActiveTab } from './tab';
 
 // IndexedDB, so that a large catalog cannot crowd the queue out of localStorage.
-export const cache = forgiving({
+export const cacheStore: Storage = {
   get: async (key) => (await get<string>(key)) ?? null,
   async set(key, value) {
     checkActiveTab();
@@ -19,4 +19,4 @@ export const cache = forgiving({
     const values = await getMany<string | undefined>(names);
     return names.map((name, index) => [name, values[index] ?? '']);
   },
-});
+};

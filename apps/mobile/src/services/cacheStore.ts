@@ -1,0 +1,1 @@
+export { disk as cacheStore } from './disk';

@@ -1,0 +1,16 @@
+import { apiUrl } from './api';
+import { watchConnection } from './connection';
+import { loadSession, useSession } from './session';
+import { startTills } from './till/running';
+
+/** Call it once, as the app starts. */
+export function startServices(): void {
+  let stopWatching: (() => void) | undefined;
+  useSession.subscribe((session, before) => {
+    if (!session.serverAddress || (stopWatching && session.serverAddress === before.serverAddress)) return;
+    stopWatching?.();
+    stopWatching = watchConnection(apiUrl('/health'));
+  });
+  startTills();
+  void loadSession();
+}
