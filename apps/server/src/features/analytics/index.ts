@@ -1,3 +1,1 @@
-import type { Feature } from '../../platform/context.ts';
-
-export const analytics: Feature = { routes: [] };
+export { analytics } from './routes.ts';

@@ -1,3 +1,3 @@
-import type { Feature } from '../../platform/context.ts';
-
-export const payroll: Feature = { routes: [] };
+export { insertAdjustment } from './adjustments.ts';
+export { creditApprovedShifts } from './kpi.ts';
+export { payroll } from './routes.ts';

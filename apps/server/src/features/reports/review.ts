@@ -13,6 +13,7 @@ import { setImmediate } from 'node:timers/promises';
 import type { Actor } from '../../platform/route.ts';
 import { checkOwner, repeatOf } from '../branches/index.ts';
 import { notify, notifyAdmins } from '../notifications/index.ts';
+import { creditApprovedShifts } from '../payroll/index.ts';
 import { findShift, lockShift, noteLate, type ShiftWrite } from '../shifts/index.ts';
 import { addEvent, findEvent } from './history.ts';
 import { refreshSummary, reportOf } from './report.ts';
@@ -37,6 +38,7 @@ function takeStep(
     if (!stored) {
       const { shift, type, reason = null, countedCash = null } = await step(write);
       const { totals, revised } = await refreshSummary({ ...write, shift });
+      if (type === 'approved') await creditApprovedShifts(trx, shift);
       const event = {
         id: eventId,
         type,

@@ -1,3 +1,1 @@
-import type { Feature } from '../../platform/context.ts';
-
-export const tasks: Feature = { routes: [] };
+export { tasks } from './routes.ts';

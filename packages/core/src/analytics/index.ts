@@ -1,0 +1,3 @@
+export * from './classes.ts';
+export * from './contract.ts';
+export * from './weeks.ts';
