@@ -31,6 +31,7 @@ export function defineErrors<Code extends string>(table: Record<Code, [status: n
 
 export const commonErrors = defineErrors({
   invalid_input: [400, '{{detail}}'],
+  period_reversed: [400, 'The period ends before it starts.'],
   not_signed_in: [401, 'Sign in to continue.'],
   forbidden: [403, 'You are not allowed to do this.'],
   not_found: [404, 'This record does not exist.'],

@@ -1,1 +1,2 @@
 export * from './zones.ts';
+export * from './format.ts';

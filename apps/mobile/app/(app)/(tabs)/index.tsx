@@ -1,0 +1,1 @@
+export { StartingTab as default } from '@/features/home';

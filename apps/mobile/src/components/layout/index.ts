@@ -1,0 +1,4 @@
+export * from './List';
+export * from './onDemand';
+export * from './Screen';
+export * from './TopBar';

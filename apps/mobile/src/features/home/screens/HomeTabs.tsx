@@ -1,0 +1,38 @@
+import { Redirect } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import { useTranslation } from 'react-i18next';
+import { useIsWide } from '@/hooks';
+import { useUser } from '@/services/session';
+import { TabBar } from '../components/TabBar';
+import { TabHeader } from '../components/TabHeader';
+import { TABS } from '../constants/tabs';
+
+export function HomeTabs() {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  return (
+    <Tabs
+      backBehavior="history"
+      tabBar={({ state, navigation }) => (
+        <TabBar
+          current={state.routes[state.index]?.name}
+          isRail={isWide}
+          onOpen={(name) => navigation.navigate(name)}
+        />
+      )}
+      screenOptions={{
+        tabBarPosition: isWide ? 'left' : 'bottom',
+        header: ({ options }) => <TabHeader title={options.title ?? ''} />,
+      }}
+    >
+      {TABS.map(({ name }) => (
+        <Tabs.Screen key={name} name={name} options={{ title: t(`home.${name}`) }} />
+      ))}
+    </Tabs>
+  );
+}
+
+/** A cashier starts at the till, and an admin at the chain's day. */
+export function StartingTab() {
+  return <Redirect href={useUser().role === 'admin' ? '/more' : '/sales'} />;
+}

@@ -1,0 +1,3 @@
+export * from './useAction';
+export * from './useFormat';
+export * from './useIsWide';

@@ -1,0 +1,4 @@
+export * from './fonts';
+export * from './palette';
+export * from './scheme';
+export * from './tones';
