@@ -1,3 +1,4 @@
-import type { Feature } from '../../platform/context.ts';
-
-export const cameras: Feature = { routes: [] };
+export { cameras } from './routes.ts';
+export { runRecorder } from './command.ts';
+export { addRecognition } from './recognitions.ts';
+export { settingsOf } from './settings.ts';

@@ -1,0 +1,55 @@
+import { requiredText } from '../contract/index.ts';
+
+const HOST = String.raw`(?:[a-z\d][a-z\d.-]*|\[[a-f\d:]+\])`;
+const PORT = String.raw`[1-9]\d{0,4}`;
+// Installers paste passwords as they are, so one may hold "@" or "#": the host follows the last "@".
+const CAMERA = new RegExp(
+  String.raw`^(rtsps?)://(?:([\w.~%-]+):([!-.0-~]+)@)?(${HOST})(?::(${PORT}))?(/(?:[\w.~/?&=:,;+-]|%[a-f\d]{2})*)?$`,
+  'i',
+);
+const RECORDER = new RegExp(String.raw`^http://[\w.-]+:[\w.~-]{12,}@${HOST}:(${PORT})/?$`, 'i');
+
+const MAX_PORT = 65_535;
+
+export interface CameraAddress {
+  scheme: string;
+  login: string;
+  password: string;
+  host: string;
+  port: number | undefined;
+  path: string;
+}
+
+/** A "%" that starts no escape stands for itself. */
+const unescaped = (text: string) =>
+  text.replace(/%([2-7][a-f\d])/gi, (_, code: string) => String.fromCharCode(parseInt(code, 16)));
+
+/** Only RTSP: the recorder's other kinds of source would open local sockets, devices or its own paths. */
+export function parseCameraAddress(text: string): CameraAddress | undefined {
+  const [, scheme, login = '', password = '', host, port, path = ''] = CAMERA.exec(text) ?? [];
+  if (!scheme || !host || Number(port) > MAX_PORT) return undefined;
+  return {
+    scheme: scheme.toLowerCase(),
+    login: unescaped(login),
+    password: unescaped(password),
+    host,
+    port: port ? Number(port) : undefined,
+    path,
+  };
+}
+
+export function formatCameraAddress({ scheme, login, password, host, port, path }: CameraAddress): string {
+  const credentials = login && `${encodeURIComponent(login)}:${encodeURIComponent(password)}@`;
+  return `${scheme}://${credentials}${host}${port ? `:${port}` : ''}${path}`;
+}
+
+export const cameraAddress = requiredText(500).refine((text) => !!parseCameraAddress(text), {
+  error: 'Give an address such as rtsp://login:password@192.168.1.64/Streaming/Channels/101',
+  params: { code: 'camera_address' },
+});
+
+/** A recorder listens on the given port and the two after it. */
+export const recorderAddress = requiredText(300).refine((text) => Number(RECORDER.exec(text)?.[1]) + 2 <= MAX_PORT, {
+  error: 'Give http://login:password@host:port, with a password of at least 12 letters and digits',
+  params: { code: 'recorder_address' },
+});
