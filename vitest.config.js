@@ -1,7 +1,11 @@
 import { defineConfig } from 'vitest/config';
 
+/** These run the built command, on both databases. */
+const command = 'apps/server/src/cli/*.test.ts';
+
 const server = {
   include: ['apps/server/src/**/*.test.ts', 'tools/**/*.test.ts'],
+  exclude: [command],
   testTimeout: 60_000,
   hookTimeout: 60_000,
 };
@@ -12,6 +16,15 @@ export default defineConfig({
       { test: { name: 'core', include: ['packages/core/src/**/*.test.ts'], testTimeout: 60_000 } },
       { test: { ...server, name: 'sqlite' } },
       { test: { ...server, name: 'postgres', globalSetup: 'scripts/lib/postgres-setup.js' } },
+      {
+        test: {
+          ...server,
+          name: 'command',
+          include: [command],
+          exclude: [],
+          globalSetup: ['scripts/lib/build-setup.js', 'scripts/lib/postgres-setup.js'],
+        },
+      },
       { test: { ...server, name: 'till', include: ['apps/mobile/src/**/*.node.test.ts'] } },
       { test: { name: 'deep', include: ['deep/**/*.test.ts'], testTimeout: 3_600_000, hookTimeout: 600_000 } },
     ],

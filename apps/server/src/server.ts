@@ -4,7 +4,7 @@ import { authenticate } from './features/auth/index.ts';
 import { features } from './features/index.ts';
 import { readSettings, serverSettings, type Environment } from './platform/config.ts';
 import type { Context } from './platform/context.ts';
-import { openDatabase, targetOf, type DatabaseTarget } from './platform/database.ts';
+import { connect, targetOf, type DatabaseTarget } from './platform/database.ts';
 import { createHttpServer } from './platform/http.ts';
 import { migrate } from './platform/migrate.ts';
 
@@ -28,7 +28,7 @@ export async function createServer({
   for (const feature of features) if (feature.settings) readSettings(feature.settings, env);
 
   const { target = targetOf(settings), log = pino({ level: settings.LOG_LEVEL }) } = given;
-  const context = { db: openDatabase(target), target, env, now, log };
+  const context = { db: await connect(target), target, env, now, log };
   await migrate(context.db);
 
   const routes = features.flatMap((feature) => feature.routes);

@@ -1,6 +1,7 @@
 import type { Feature } from '../platform/context.ts';
 import { analytics } from './analytics/index.ts';
 import { auth } from './auth/index.ts';
+import { backups } from './backups/index.ts';
 import { branches } from './branches/index.ts';
 import { cameras } from './cameras/index.ts';
 import { cash, entryPostings } from './cash/index.ts';
@@ -25,4 +26,10 @@ const fleet = fleetFeature({ cash: entryPostings, payme: receiptPostings });
 const till = [auth, staff, branches, catalog, shifts, sales, cash, debts, reports, notifications];
 const office = [tasks, payroll, analytics, chat, mediaFeature(maySeePhoto), fleet, payme, cameras];
 
-export const features: Feature[] = [system, ...till, syncFeature(till.flatMap((feature) => feature.routes)), ...office];
+export const features: Feature[] = [
+  system,
+  backups,
+  ...till,
+  syncFeature(till.flatMap((feature) => feature.routes)),
+  ...office,
+];

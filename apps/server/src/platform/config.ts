@@ -14,8 +14,22 @@ export function readSettings<Schema extends z.ZodObject>(schema: Schema, env: En
   );
 }
 
+const proxyAddress = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+]);
+
 export const serverSettings = z.object({
-  PORT: z.coerce.number().int().min(0).max(65535).default(3000).describe('Port to listen on'),
+  PORT: z.coerce
+    .number('expected a number from 0 to 65535')
+    .int()
+    .min(0)
+    .max(65535)
+    .default(3000)
+    .describe('Port to listen on'),
   HOST: z.string().default('127.0.0.1').describe('Address to listen on; 0.0.0.0 lets phones reach it'),
   DATA_DIR: z.string().default('./data').describe('Folder of the SQLite database'),
   DATABASE_URL: z
@@ -29,6 +43,10 @@ export const serverSettings = z.object({
     .describe('Password of the login "admin", read only while there are no users'),
   TRUST_PROXY: z
     .string()
+    .refine(
+      (list) => list.split(',').every((entry) => proxyAddress.safeParse(entry.trim()).success),
+      'expected addresses or ranges such as 10.0.0.0/8, separated by commas',
+    )
     .default('loopback')
     .describe('Addresses of the reverse proxies whose X-Forwarded-For is believed'),
   LOG_LEVEL: z

@@ -1,7 +1,8 @@
-import { Kysely, PostgresDialect, type Transaction } from 'kysely';
+import { Kysely, PostgresDialect, sql, type Transaction } from 'kysely';
 import { join } from 'node:path';
 import pg from 'pg';
-import type { ServerSettings } from './config.ts';
+import Cursor from 'pg-cursor';
+import { SetupError, type ServerSettings } from './config.ts';
 import { sqliteDialect } from './sqlite.ts';
 
 /**
@@ -40,7 +41,7 @@ function postgresDialect(url: string): PostgresDialect {
   // A lost connection fails the query that uses it. Unheard, the same event would also end the process.
   const ignore = () => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-  return new PostgresDialect({ pool });
+  return new PostgresDialect({ pool, cursor: Cursor });
 }
 
 export function openDatabase(target: DatabaseTarget): Database {
@@ -48,6 +49,27 @@ export function openDatabase(target: DatabaseTarget): Database {
     dialect: target.kind === 'sqlite' ? sqliteDialect(target.file) : postgresDialect(target.url),
   });
 }
+
+/** Opens the database and tries it, so that the operator learns what is wrong and where. */
+export async function connect(target: DatabaseTarget): Promise<Database> {
+  try {
+    const db = openDatabase(target);
+    await sql`select 1`.execute(db);
+    return db;
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    // Never the whole URL, which holds the password.
+    const place =
+      target.kind === 'sqlite'
+        ? `${target.file} (DATA_DIR)`
+        : `PostgreSQL at ${new URL(target.url).host} (DATABASE_URL)`;
+    throw new SetupError(`Cannot open ${place}: ${message || code}`);
+  }
+}
+
+/** Runs `read` on the data as it stands at one moment, while others go on writing. */
+export const inSnapshot = <T>(db: Database, read: (trx: Trx) => Promise<T>): Promise<T> =>
+  db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only').execute(read);
 
 /** Counts up. Within a transaction it is also a lock on that name, held until the commit. */
 export async function nextValue(db: Database, name: string): Promise<number> {

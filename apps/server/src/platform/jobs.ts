@@ -34,6 +34,7 @@ const JOB_TIME_LIMIT_MS = 120_000;
 export function runJob<J extends Job<never, unknown>>(
   name: string,
   input: Parameters<J['run']>[0],
+  { timeout = JOB_TIME_LIMIT_MS, signal }: { timeout?: number; signal?: AbortSignal } = {},
 ): Promise<Awaited<ReturnType<J['run']>>> {
   // Source and bundle both keep this module one folder below the root that holds `features`.
   const extension = extname(import.meta.url);
@@ -41,7 +42,8 @@ export function runJob<J extends Job<never, unknown>>(
     // A job makes garbage fast, and with a larger young heap spends a fraction of the time collecting it.
     execArgv: ['--max-semi-space-size=64', ...(extension === '.ts' ? ['--import', 'tsx'] : [])],
     serialization: 'advanced',
-    timeout: JOB_TIME_LIMIT_MS,
+    timeout,
+    signal,
   });
   return new Promise((resolve, reject) => {
     child.once('message', (outcome: Outcome) => {

@@ -12,7 +12,7 @@ export const BUILT_COMMAND = [
 export const settingsFor = (target: DatabaseTarget) =>
   target.kind === 'postgres' ? { DATABASE_URL: target.url } : { DATA_DIR: target.file.replace(/[^/\\]+$/, '') };
 
-interface Launch {
+export interface Launch {
   command?: string[];
   args?: string[];
   env?: Record<string, string | undefined>;

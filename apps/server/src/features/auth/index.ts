@@ -1,5 +1,5 @@
 export { auth } from './routes.ts';
-export { hashPassword } from './passwords.ts';
+export { hashPassword, randomPassword } from './passwords.ts';
 export { authenticate, endSessions, tokenHashOf } from './sessions.ts';
 export { forgetFailures } from './throttle.ts';
 export { toUser } from './users.ts';

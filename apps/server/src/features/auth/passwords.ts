@@ -1,5 +1,5 @@
 import { hash, verify } from '@node-rs/argon2';
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 export const hashPassword = (password: string): Promise<string> => hash(password);
 
@@ -9,3 +9,6 @@ let decoy: Promise<string> | undefined;
 export async function passwordMatches(passwordHash: string | undefined, password: string): Promise<boolean> {
   return verify(passwordHash ?? (await (decoy ??= hash(randomUUID()))), password);
 }
+
+/** Hexadecimal, so that it can be read aloud and typed on a phone. */
+export const randomPassword = (): string => randomBytes(8).toString('hex');

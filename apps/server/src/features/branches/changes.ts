@@ -1,4 +1,5 @@
 import type { Expression } from 'kysely';
+import { randomUUID } from 'node:crypto';
 import type { Trx } from '../../platform/database.ts';
 import { decodeCursor, encodeCursor } from '../../platform/paging.ts';
 import type { BranchRow } from './store.ts';
@@ -16,6 +17,8 @@ export function lockBranch(trx: Trx, branchId: string | Expression<string>): Pro
     .returningAll()
     .executeTakeFirst();
 }
+
+export const newEpoch = (): string => randomUUID().slice(0, 8);
 
 export interface FeedPosition {
   seq: number;

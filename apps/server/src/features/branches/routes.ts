@@ -6,7 +6,7 @@ import type { Feature } from '../../platform/context.ts';
 import { bit } from '../../platform/database.ts';
 import { paginate } from '../../platform/paging.ts';
 import { route } from '../../platform/route.ts';
-import { lockBranch } from './changes.ts';
+import { lockBranch, newEpoch } from './changes.ts';
 import { toBranch } from './store.ts';
 
 const DEFAULTS = {
@@ -39,7 +39,7 @@ export const branches: Feature = {
       const branch = { id: randomUUID(), ...DEFAULTS, ...body };
       await db
         .insertInto('branches')
-        .values({ ...toColumns(branch), epoch: randomUUID().slice(0, 8), seq: 0 })
+        .values({ ...toColumns(branch), epoch: newEpoch(), seq: 0 })
         .execute();
       return branch;
     }),
