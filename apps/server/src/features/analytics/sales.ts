@@ -3,13 +3,15 @@ import { barcodeKeys } from '@crm/core/barcode';
 import { sql } from 'kysely';
 import { fromJson, type Database } from '../../platform/database.ts';
 
+type Scope = Pick<AnalysisQuery, 'from' | 'to' | 'branchId'>;
+
 const DAY_LENGTH = 'YYYY-MM-DD'.length;
 
 /**
  * One row for each product that has ever sold, read from the index by product. Its days come packed in one
  * text, because handing a million rows to JavaScript costs several times as much as reading them.
  */
-function readRows(db: Database, { from, to, branchId }: AnalysisQuery) {
+function readRows(db: Database, { from, to, branchId }: Scope) {
   const inPeriod = sql`d.day between ${from} and ${to} and (d.qty != 0 or d.revenue != 0)`;
   return db
     .selectFrom('products as p')
@@ -86,7 +88,7 @@ function addUp(rows: Row[], weekOfDay: (day: string) => Week): ProductSales[] {
   return [{ productId, article, name, unit, qty, revenue, cost: isCostKnown ? cost : null, firstWeek, qtyByWeek }];
 }
 
-export async function productSales(db: Database, query: AnalysisQuery): Promise<ProductSales[]> {
+export async function productSales(db: Database, query: Scope): Promise<ProductSales[]> {
   const rows = await readRows(db, query);
   const weeks = new Map<string, Week>();
   function weekOfDay(day: string): Week {

@@ -1,9 +1,11 @@
 import { fillPath, type Endpoint } from '@crm/core/contract';
-import { readdirSync } from 'node:fs';
+import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { afterAll, beforeAll } from 'vitest';
 import { features } from '../../features/index.ts';
 import type { Client } from '../client.ts';
-import { startServer } from '../server.ts';
+import { freshDatabase, startServer } from '../server.ts';
 import { createWorld, type Area, type Expectations, type ValidRequest, type World } from './expectation.ts';
 
 export const endpoints = new Map(
@@ -19,8 +21,15 @@ export async function prepareWalk(options: Parameters<typeof startServer>[0] = {
 
   beforeAll(async () => {
     const simulations = await Promise.all(areas.flatMap((area) => area.simulate?.() ?? []));
-    const server = await startServer({ ...options, env: Object.assign({}, ...simulations.map(({ env }) => env)) });
-    stops.push(server.close, ...simulations.map(({ stop }) => stop));
+    // A job runs in a process of its own, which cannot see a database in memory.
+    const folder = mkdtempSync(join(tmpdir(), 'walk-'));
+    const target = await freshDatabase(join(folder, 'test.db'));
+    const server = await startServer({
+      target,
+      ...options,
+      env: Object.assign({}, ...simulations.map(({ env }) => env)),
+    });
+    stops.push(server.close, ...simulations.map(({ stop }) => stop), () => rmSync(folder, { recursive: true }));
     Object.assign(world, await createWorld(server));
   });
   afterAll(async () => {
