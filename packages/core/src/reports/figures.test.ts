@@ -1,7 +1,15 @@
 import { expect, test } from 'vitest';
 import { changesBetween, countBanknotes, recordsBehind, shiftTotals, type ShiftRecords } from './index.ts';
 
-const none: ShiftRecords = { sales: [], returns: [], cashOperations: [], debts: [], debtPayments: [], cartRemovals: [], failed: [] };
+const none: ShiftRecords = {
+  sales: [],
+  returns: [],
+  cashOperations: [],
+  debts: [],
+  debtPayments: [],
+  cartRemovals: [],
+  failed: [],
+};
 
 const entry = (id: string, amount: string, createdAt: string, fields = {}) => ({
   ...{ id, amount, createdAt, marks: [], voided: null, method: 'cash' },
