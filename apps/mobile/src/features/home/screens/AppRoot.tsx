@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ConfirmHost, ToastHost } from '@/components/ui';
+import { PushHost } from '@/features/notifications';
 import { queryClient } from '@/services/queries';
 import { loadSession, useSession } from '@/services/session';
 import { fonts, palette, SchemeContext, useAppliedScheme, type Scheme } from '@/theme';
@@ -60,6 +61,7 @@ export function AppRoot() {
             <QueryClientProvider client={queryClient}>
               <StatusBar style="light" />
               <Stages />
+              <PushHost />
               <ToastHost />
               <ConfirmHost />
             </QueryClientProvider>

@@ -1,6 +1,8 @@
 import { Redirect } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
+import { useOpenTapped } from '@/features/notifications';
+import { useWaitingCount } from '@/features/reports';
 import { useIsWide } from '@/hooks';
 import { useUser } from '@/services/session';
 import { TabBar } from '../components/TabBar';
@@ -10,6 +12,8 @@ import { TABS } from '../constants/tabs';
 export function HomeTabs() {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const waiting = useWaitingCount();
+  useOpenTapped();
   return (
     <Tabs
       backBehavior="history"
@@ -17,6 +21,7 @@ export function HomeTabs() {
         <TabBar
           current={state.routes[state.index]?.name}
           isRail={isWide}
+          badges={{ more: waiting }}
           onOpen={(name) => navigation.navigate(name)}
         />
       )}

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout';
-import { Avatar, IconTile, Row, RowGroup } from '@/components/ui';
+import { Avatar, CountBadge, IconTile, Row, RowGroup } from '@/components/ui';
+import { TodayByBranch, useWaitingCount } from '@/features/reports';
 import { useUser } from '@/services/session';
 import { MENU } from '../constants/menu';
 
@@ -9,10 +10,12 @@ export function MenuScreen() {
   const { t } = useTranslation();
   const user = useUser();
   const isAdmin = user.role === 'admin';
+  const waiting = useWaitingCount();
 
   return (
     <Screen>
       <Row leading={<Avatar name={user.name} />} title={user.name} caption={t(`home.${user.role}`)} />
+      {isAdmin && <TodayByBranch />}
       {MENU.filter((section) => isAdmin || !section.forAdmins).map(({ title, entries }) => (
         <RowGroup key={title} title={t(`home.${title}`)}>
           {entries.map(({ path, label, icon, tone }) => (
@@ -20,6 +23,7 @@ export function MenuScreen() {
               key={path}
               leading={<IconTile name={icon} tone={tone} />}
               title={t(`home.${label}`)}
+              trailing={path === '/review' && waiting > 0 && <CountBadge count={waiting} />}
               onPress={() => router.push(path)}
             />
           ))}

@@ -3,6 +3,7 @@ import type { ShiftFilter } from '@crm/core/shifts';
 import { create } from 'zustand';
 import { api } from '@/services/api';
 import { useApi } from '@/services/queries';
+import { useUser } from '@/services/session';
 import type { ReportView } from '../types';
 
 export const INBOX_POLL_MS = 30_000;
@@ -18,8 +19,9 @@ export async function nextToReview({ shift, flags }: ReportView): Promise<string
   return (items.find((row) => place(row) <= place({ ...shift, flags })) ?? items[0])?.id;
 }
 
-/** How many reports wait in all branches. */
-export function useWaitingCount(isAdmin: boolean): number {
+/** How many reports wait for an admin, in all branches. */
+export function useWaitingCount(): number {
+  const isAdmin = useUser().role === 'admin';
   return (
     useApi(reviewApi.inbox, { query: { limit: 1 } }, { enabled: isAdmin, pollMs: INBOX_POLL_MS }).data?.waiting ?? 0
   );
