@@ -86,7 +86,7 @@ export function Row({ title, caption, leading, value, valueInk, pills, trailing,
         {!!pills && <View className="flex-row flex-wrap gap-1">{pills}</View>}
       </View>
       {value !== undefined && (
-        <Text variant="title" ink={struck ? 'grey' : valueInk} className={`tabular-nums ${strike}`}>
+        <Text variant="title" ink={struck ? 'grey' : valueInk} className={strike}>
           {value}
         </Text>
       )}
@@ -116,7 +116,7 @@ export function Figure({ label, value, ink, strong, onPress }: FigureProps) {
       <Text variant={strong ? 'title' : 'body'} ink={strong ? 'plain' : 'grey'} className="min-w-20 flex-1">
         {label}
       </Text>
-      <Text variant={strong ? 'title' : 'strong'} ink={ink} className="shrink text-right tabular-nums">
+      <Text variant={strong ? 'title' : 'strong'} ink={ink} className="shrink text-right">
         {value}
       </Text>
       {onPress && <Icon name="chevron-forward" size={16} />}
@@ -142,7 +142,7 @@ export function Hero({ label, value, icon, figures = [], fill = 'blue', children
           <Text variant="label" ink="white">
             {label}
           </Text>
-          <Text variant={value.length > 14 ? 'heading' : 'hero'} ink="white" className="tabular-nums">
+          <Text variant={value.length > 14 ? 'heading' : 'hero'} ink="white">
             {value}
           </Text>
         </View>
@@ -159,7 +159,7 @@ export function Hero({ label, value, icon, figures = [], fill = 'blue', children
               <Text variant="caption" ink="white">
                 {figure.label}
               </Text>
-              <Text variant="title" ink="white" className="tabular-nums">
+              <Text variant="title" ink="white">
                 {figure.value}
               </Text>
             </View>
