@@ -27,5 +27,4 @@ export const texts = {
   thisPhone: ['This phone', 'Этот телефон', 'Shu telefon'],
   sync: ['Sync', 'Синхронизация', 'Sinxronlash'],
   settings: ['Settings', 'Настройки', 'Sozlamalar'],
-  switchBranch: ['Branch: {{name}}', 'Филиал: {{name}}', 'Filial: {{name}}'],
 } satisfies Texts;

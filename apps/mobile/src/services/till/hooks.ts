@@ -62,6 +62,21 @@ export function useDebt(debtId: string) {
   }, [view, debts, debtId]);
 }
 
+/** A sale if the till holds it, and the returns of it that the till holds. */
+export function useSale(id: string) {
+  const engine = useEngine();
+  const { view } = engine;
+  const read = useMemo(
+    () =>
+      memo(view.recordInputs, () => ({
+        sale: view.find('sales', id),
+        returns: view.where('returns', ({ saleId }) => saleId === id),
+      })),
+    [view, id],
+  );
+  return useWhileFocused(engine, read);
+}
+
 const NO_SHELF = new Shelf();
 
 /** The shelf changes in place; `revision` rises when it or its stock does. */

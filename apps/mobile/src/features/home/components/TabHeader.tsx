@@ -1,15 +1,14 @@
 import { View } from 'react-native';
 import { BlueBar } from '@/components/layout';
-import { Text } from '@/components/ui';
+import { BranchTitle, ShiftChip } from '@/features/shifts';
 import { Bell } from '@/features/notifications';
 
 export function TabHeader({ title }: { title: string }) {
   return (
     <View>
       <BlueBar>
-        <Text variant="title" ink="white" role="heading" className="flex-1 px-3">
-          {title}
-        </Text>
+        <BranchTitle title={title} />
+        <ShiftChip />
         <Bell />
       </BlueBar>
     </View>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout';
 import { Avatar, CountBadge, IconTile, Row, RowGroup } from '@/components/ui';
 import { TodayByBranch, useWaitingCount } from '@/features/reports';
+import { ShiftCard } from '@/features/shifts';
 import { useUser } from '@/services/session';
 import { MENU } from '../constants/menu';
 
@@ -16,6 +17,7 @@ export function MenuScreen() {
     <Screen>
       <Row leading={<Avatar name={user.name} />} title={user.name} caption={t(`home.${user.role}`)} />
       {isAdmin && <TodayByBranch />}
+      <ShiftCard />
       {MENU.filter((section) => isAdmin || !section.forAdmins).map(({ title, entries }) => (
         <RowGroup key={title} title={t(`home.${title}`)}>
           {entries.map(({ path, label, icon, tone }) => (
