@@ -9,6 +9,7 @@ import {
   pageOf,
   pageQuery,
   queryFlag,
+  requiredText,
 } from '../contract/index.ts';
 import { amount, positiveMoney } from '../money/index.ts';
 import { drawerMethod, recordInput, shiftRecord, voidEndpoint } from '../shifts/index.ts';
@@ -58,6 +59,12 @@ export const debtTerms = z.object({
   priority: priority.optional(),
 });
 export type DebtTerms = z.output<typeof debtTerms>;
+
+/** A till knows its debtors' names, so its forms always give one. */
+export const debtTermsForm = debtTerms.extend({
+  debtorId: id.nullable().transform((chosen) => chosen ?? undefined),
+  debtorName: requiredText(120),
+});
 
 export const debtInput = recordInput.extend({
   ...debtTerms.shape,

@@ -1,0 +1,3 @@
+export * from './drawer';
+export * from './RecordPills';
+export * from './VoidSheet';

@@ -1,0 +1,3 @@
+export { DebtTermsFields, useBlankTerms } from './components/DebtTermsFields';
+export { DebtScreen } from './screens/DebtScreen';
+export { DebtsScreen } from './screens/DebtsScreen';
