@@ -17,6 +17,7 @@ export const refreshQueries = (): Promise<void> => queryClient.invalidateQueries
 export interface QueryOptions {
   enabled?: boolean;
   pollMs?: number;
+  timeoutMs?: number;
 }
 
 /** A screen that is covered or in another tab rests, and refreshes when it comes back. */
@@ -27,7 +28,7 @@ function useLiveOptions({ enabled = true, pollMs }: QueryOptions) {
 export function useApi<E extends Endpoint>(endpoint: E, input: InputOf<E>, options: QueryOptions = {}) {
   return useQuery({
     queryKey: [endpoint.path, input],
-    queryFn: () => api(endpoint, input),
+    queryFn: () => api(endpoint, input, { timeoutMs: options.timeoutMs }),
     ...useLiveOptions(options),
   });
 }

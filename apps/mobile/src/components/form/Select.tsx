@@ -1,5 +1,5 @@
 import { MATCH, matcherFor, searchKey } from '@crm/core/search';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, Sheet, Tap, Text, type ChoiceProps } from '../ui';
@@ -50,15 +50,20 @@ export function OptionSheet<Value>({
   );
 }
 
-export function Select<Value>({ options, value, onChange, ...labels }: ChoiceProps<Value> & LabelProps) {
+interface SelectBoxProps extends LabelProps {
+  chosen: string | undefined;
+  onPress: () => void;
+  /** The sheet that it opens. */
+  children: ReactNode;
+}
+
+export function SelectBox({ chosen, onPress, children, ...labels }: SelectBoxProps) {
   const { t } = useTranslation();
-  const [isOpen, setIsOpen] = useState(false);
-  const chosen = options.find((option) => option.value === value)?.label;
   return (
     <Labelled {...labels}>
       <Tap
         aria-label={chosen ? `${labels.label}: ${chosen}` : labels.label}
-        onPress={() => setIsOpen(true)}
+        onPress={onPress}
         className={`flex-row items-center gap-2 ${boxClass(labels.error)}`}
       >
         <Text ink={chosen ? 'plain' : 'grey'} numberOfLines={1} className="flex-1">
@@ -66,6 +71,16 @@ export function Select<Value>({ options, value, onChange, ...labels }: ChoicePro
         </Text>
         <Icon name="chevron-down" size={18} />
       </Tap>
+      {children}
+    </Labelled>
+  );
+}
+
+export function Select<Value>({ options, value, onChange, ...labels }: ChoiceProps<Value> & LabelProps) {
+  const [isOpen, setIsOpen] = useState(false);
+  const chosen = options.find((option) => option.value === value)?.label;
+  return (
+    <SelectBox {...labels} chosen={chosen} onPress={() => setIsOpen(true)}>
       {isOpen && (
         <OptionSheet
           title={labels.label}
@@ -75,6 +90,6 @@ export function Select<Value>({ options, value, onChange, ...labels }: ChoicePro
           onClose={() => setIsOpen(false)}
         />
       )}
-    </Labelled>
+    </SelectBox>
   );
 }
