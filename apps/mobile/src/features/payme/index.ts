@@ -1,0 +1,2 @@
+export { PaymeReceiptScreen } from './screens/PaymeReceiptScreen';
+export { PaymeScreen } from './screens/PaymeScreen';
