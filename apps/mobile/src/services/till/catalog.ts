@@ -10,12 +10,12 @@ const ROWS_BETWEEN_FRAMES = 250;
 /** One branch's products. They carry no costs, so the phone's users share them. */
 export class Catalog {
   readonly loaded: Promise<void>;
+  readonly log: PageLog<IndexedRow>;
   shelf = new Shelf();
   revision = 0;
   /** True until the stored copy is read and, the first time, until the download ends. */
   isLoading = true;
 
-  private readonly log: PageLog<IndexedRow>;
   private readonly inTurn = serial();
   private cursor?: string;
 
@@ -66,7 +66,10 @@ export class Catalog {
 export class Catalogs {
   private readonly opened = new Map<string, Catalog>();
 
-  constructor(private readonly cache: Storage) {}
+  constructor(
+    private readonly cache: Storage,
+    private readonly sharesDiskWithQueue: boolean,
+  ) {}
 
   /** Keeps only the branch last asked for, because a catalog can take tens of megabytes. */
   of(branchId: string): Catalog {
@@ -76,8 +79,10 @@ export class Catalogs {
     return catalog;
   }
 
-  /** Frees the disk for a sale. What is in memory goes on working, and the next start downloads again. */
+  /** Frees the disk for a sale. What is in memory goes on working, and is stored again when there is room. */
   async evict(): Promise<void> {
+    if (!this.sharesDiskWithQueue) return;
+    for (const catalog of this.opened.values()) catalog.log.noteErased();
     await this.cache.remove(...(await this.cache.keys()).filter((key) => key.startsWith(PREFIX)));
   }
 }

@@ -97,6 +97,11 @@ export class PageLog<Entry> {
     }
   }
 
+  /** What was stored is gone, so the next append writes everything. */
+  noteErased(): void {
+    this.mustCompact = true;
+  }
+
   private async compact(parts: Iterable<string>): Promise<void> {
     await this.sweep();
     const generation = this.generation + 1;

@@ -14,11 +14,14 @@ import { Catalogs } from './catalog';
 import { createEngine, type Engine } from './engine';
 import { schedule } from './schedule';
 
-const catalogs = new Catalogs(cacheStore);
+const catalogs = new Catalogs(cacheStore, cacheStore === disk);
 const running = new Map<string, ReturnType<typeof startEngine>>();
 
 /** The till of the user who holds the phone. Like `useUser`, it outlasts a sign-out. */
 export const useCounter = create<{ engine?: Engine }>(() => ({}));
+
+/** The actions of whoever holds the phone at the moment of the call. */
+export const till = {} as Engine['actions'];
 
 function startEngine(userId: string) {
   let isStopped = false;
@@ -55,10 +58,10 @@ function startEngine(userId: string) {
   const hasWaiting = () => !engine.books.isLoaded || engine.books.outbox.overlay.waiting > 0;
   const timer = schedule(engine.courier, () => isAtCounter() || hasWaiting());
 
-  function stop(): void {
+  const stop = () => {
     isStopped = true;
     timer.stop();
-  }
+  };
   return { engine, wake: () => timer.wake(), stop };
 }
 
@@ -76,6 +79,7 @@ function followSession(): void {
   const next = running.get(user?.id ?? '');
   const previous = useCounter.getState().engine;
   if (!next || next.engine === previous) return;
+  Object.assign(till, next.engine.actions);
   useCounter.setState({ engine: next.engine });
   void previous?.books.setAtCounter(false);
   void next.engine.books.setAtCounter(true).then(next.wake);
@@ -96,11 +100,6 @@ export function atCounter(engine = useCounter.getState().engine): Engine {
   if (!engine) throw new Error('The till is for signed-in screens.');
   return engine;
 }
-
-/** The actions of whoever holds the phone at the moment of the call. */
-export const till = new Proxy({} as Engine['actions'], {
-  get: (_, name: keyof Engine['actions']) => useCounter.getState().engine?.actions[name],
-});
 
 export async function selectBranch(branchId: string): Promise<void> {
   await atCounter().books.enterBranch(branchId);
