@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { unlessFresh } from './fresh.js';
+import { writeServiceWorker } from './service-worker.js';
 import { root, run } from './shell.js';
 
 const OUTPUT = join(root, 'dist/web');
@@ -21,6 +22,7 @@ async function exportWeb() {
   await expo('export', '--platform', 'web', '--output-dir', OUTPUT);
   // Copied from the installed package, so that it always matches the code that loads it.
   copyFileSync(fileURLToPath(import.meta.resolve(`zxing-wasm/reader/${DECODER}`)), join(OUTPUT, DECODER));
+  writeServiceWorker(OUTPUT);
 
   for (const file of readdirSync(OUTPUT, { recursive: true, encoding: 'utf8' })) {
     if (!/\.(js|css|ttf|wasm)$/.test(file)) continue;

@@ -6,6 +6,7 @@ export interface Pin {
   salt: string;
   hash: string;
   rounds: number;
+  length: number;
 }
 
 /** One person signed in on this phone. */

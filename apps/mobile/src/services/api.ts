@@ -20,7 +20,7 @@ async function callAs<T>(userId: string | undefined, request: (caller: Caller) =
     const hasEnded = error instanceof Refusal && error.status === 401 && error.code !== 'wrong_credentials';
     // A slow answer to an old token must not end the session that replaced it.
     if (hasEnded && account && accountOf(account.user.id)?.token === account.token)
-      await removeAccount(account.user.id);
+      await removeAccount(account.user.id, 'server');
     throw error;
   }
 }

@@ -16,6 +16,8 @@ interface Session {
   tillCode: string;
   accounts: Account[];
   serverAddress: string;
+  /** Why the sign-in screen is showing, when the user did not ask for it. */
+  endedBy?: 'server' | 'wrongPins';
 }
 
 const ADDRESS_KEY = 'serverAddress';
@@ -42,20 +44,21 @@ export function accountOf(userId = useSession.getState().user?.id): Account | un
   return useSession.getState().accounts.find((account) => account.user.id === userId);
 }
 
-function saveRoster(): Promise<void> {
+export function saveRoster(): Promise<void> {
   const { accounts, user } = useSession.getState();
   return writeRoster(accounts, user?.id);
 }
 
 /** Hands the phone to an account, which must then give its PIN, or set one. */
 export function presentAccount({ user, tillCode, pin }: Account): void {
-  useSession.setState({ user, tillCode, stage: pin ? 'locked' : 'needsPin' });
+  useSession.setState({ user, tillCode, stage: pin ? 'locked' : 'needsPin', endedBy: undefined });
 }
 
 export async function loadSession(): Promise<void> {
   const [stored, address] = await Promise.all([readAccounts(), disk.get(ADDRESS_KEY), loadClock()]);
   // With no PIN yet, nothing shows that whoever holds the phone now is the one who signed in.
   const accounts = stored.accounts.filter((account) => account.pin);
+  for (const { user, pin } of stored.accounts) if (!pin) await eraseSecret(user.id);
   useSession.setState({ accounts, ...(address && { serverAddress: address }) });
   const account = accountOf(stored.lastUserId) ?? accounts[0];
   if (account) presentAccount(account);
@@ -85,10 +88,10 @@ export async function updateUser(user: User): Promise<void> {
 }
 
 /** Clears a token and its PIN. The user's queue is not touched. */
-export async function removeAccount(userId: string): Promise<void> {
-  useSession.setState(({ accounts, user, stage }) => ({
+export async function removeAccount(userId: string, endedBy?: Session['endedBy']): Promise<void> {
+  useSession.setState(({ accounts, user }) => ({
     accounts: accounts.filter((account) => account.user.id !== userId),
-    stage: user?.id === userId ? 'signedOut' : stage,
+    ...(user?.id === userId && { stage: 'signedOut', endedBy }),
   }));
   await eraseSecret(userId);
   await saveRoster();

@@ -1,5 +1,6 @@
 import { apiUrl } from './api';
 import { watchConnection } from './connection';
+import { keepAppOffline } from './offlineShell';
 import { loadSession, useSession } from './session';
 import { startTills } from './till/running';
 
@@ -12,5 +13,6 @@ export function startServices(): void {
     stopWatching = watchConnection(apiUrl('/health'));
   });
   startTills();
+  keepAppOffline();
   void loadSession();
 }

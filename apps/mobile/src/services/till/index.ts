@@ -1,4 +1,5 @@
 export * from './hooks';
-export type { Action, Item } from './item';
+export type { Action, Failure, Item } from './item';
+export { countQueuedByOthers } from './outbox';
 export { selectBranch, stockOf, till } from './running';
 export type { VoidableKind } from './voiding';

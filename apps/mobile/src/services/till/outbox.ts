@@ -2,6 +2,12 @@ import type { Storage } from '../storage';
 import { ITEM_FORMAT, type Item, type NewItem } from './item';
 import { Overlay } from './overlay';
 
+const PREFIX = 'outbox:';
+
+/** How many items on the phone belong to none of these users. */
+export const countQueuedByOthers = (keys: readonly string[], userIds: string[]): number =>
+  keys.filter((key) => key.startsWith(PREFIX) && !userIds.some((id) => key.startsWith(PREFIX + id))).length;
+
 function readItem(text: string): Item | undefined {
   try {
     const item = JSON.parse(text) as Item;
@@ -28,7 +34,7 @@ export class Outbox {
     private readonly disk: Storage,
     private readonly userId: string,
   ) {
-    this.prefix = `outbox:${userId}:`;
+    this.prefix = `${PREFIX}${userId}:`;
   }
 
   async load(): Promise<void> {

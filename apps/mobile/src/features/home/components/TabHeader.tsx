@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { BlueBar } from '@/components/layout';
 import { BranchTitle, ShiftChip } from '@/features/shifts';
 import { Bell } from '@/features/notifications';
+import { SyncStatusLine } from '@/features/sync';
 
 export function TabHeader({ title }: { title: string }) {
   return (
@@ -11,6 +12,7 @@ export function TabHeader({ title }: { title: string }) {
         <ShiftChip />
         <Bell />
       </BlueBar>
+      <SyncStatusLine />
     </View>
   );
 }

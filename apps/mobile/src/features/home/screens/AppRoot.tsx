@@ -6,12 +6,17 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { ConfirmHost, ToastHost } from '@/components/ui';
+import { useBackgroundLock } from '@/features/auth';
 import { PushHost } from '@/features/notifications';
+import { OtherTabScreen } from '@/features/sync';
 import { queryClient } from '@/services/queries';
-import { loadSession, useSession } from '@/services/session';
+import { useSession } from '@/services/session';
+import { startServices } from '@/services/start';
+import { useActiveTab } from '@/services/tab';
 import { fonts, palette, SchemeContext, useAppliedScheme, type Scheme } from '@/theme';
 
 void SplashScreen.preventAutoHideAsync();
+startServices();
 
 function navigationTheme(scheme: Scheme) {
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -25,6 +30,9 @@ const FILL = { flex: 1 };
 /** Only the screens of the session's stage exist, so no address or back gesture leads past the PIN. */
 function Stages() {
   const stage = useSession((session) => session.stage);
+  const isActiveTab = useActiveTab((tab) => tab.isActive);
+  useBackgroundLock();
+  if (!isActiveTab) return <OtherTabScreen />;
   return (
     <Stack screenOptions={{ headerShown: false, animation: 'none' }}>
       <Stack.Protected guard={stage === 'ready'}>
@@ -49,7 +57,6 @@ export function AppRoot() {
   const hasSession = useSession((session) => session.stage !== 'loading');
   const isReady = hasSession && (hasFonts || !!fontError);
 
-  useEffect(() => void loadSession(), []);
   useEffect(() => void (isReady && SplashScreen.hideAsync()), [isReady]);
   if (!isReady) return null;
 

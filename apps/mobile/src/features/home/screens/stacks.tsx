@@ -2,12 +2,20 @@ import { Stack } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout';
 import { Blank } from '@/components/ui';
+import { useOpenedAddress } from '@/features/auth';
+import { TimezoneContext } from '@/hooks';
 import { useUser } from '@/services/session';
+import { useBranch } from '@/services/till';
 
 const OWN_HEADERS = { headerShown: false };
 
 export function SignedInStack() {
-  return <Stack screenOptions={OWN_HEADERS} />;
+  useOpenedAddress();
+  return (
+    <TimezoneContext value={useBranch()?.timezone ?? 'UTC'}>
+      <Stack screenOptions={OWN_HEADERS} />
+    </TimezoneContext>
+  );
 }
 
 /** The server refuses these screens' requests too; this only says so plainly. */

@@ -1,0 +1,10 @@
+export { lock, showSignIn, signOut } from './actions';
+export { BiometricsToggle } from './components/BiometricsToggle';
+export { ChangePinSheet } from './components/ChangePinSheet';
+export { LanguageChoice } from './components/LanguageChoice';
+export { useBackgroundLock } from './hooks/useBackgroundLock';
+export { useBiometrics } from './hooks/useBiometrics';
+export { useOpenedAddress } from './hooks/useOpenedAddress';
+export { SetPinScreen } from './screens/SetPinScreen';
+export { SignInScreen } from './screens/SignInScreen';
+export { UnlockScreen } from './screens/UnlockScreen';

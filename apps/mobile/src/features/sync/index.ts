@@ -1,0 +1,3 @@
+export { SyncStatusLine } from './components/SyncStatusLine';
+export { OtherTabScreen } from './screens/OtherTabScreen';
+export { SyncScreen } from './screens/SyncScreen';
