@@ -119,6 +119,8 @@ function nextDue({ db, now }: Context) {
 export async function deliverNext(context: Context, park: Park, owners: PostingOwners): Promise<boolean> {
   const row = await nextDue(context);
   if (!row) return false;
+  // One that has lain untouched for long may come from a restored backup, and have been sent since it was taken.
+  if (row.turn === 0 && row.createdAt < timeFromNow(context, -park.settleMs)) row.step = 'look';
   const needless = await isNeedless(context, row);
 
   // Stored before the call, so that if this process dies, whoever comes next looks before sending.

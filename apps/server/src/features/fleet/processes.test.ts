@@ -9,6 +9,7 @@ import { eventually, SEND, STATEMENT } from '../../testing/fleet.ts';
 import { launch, settingsFor } from '../../testing/process.ts';
 import { freshDatabase, startServer } from '../../testing/server.ts';
 import { uuid } from '../../testing/shop.ts';
+import { queuePosting } from './postings.ts';
 
 const MAIN = fileURLToPath(new URL('../../cli/main.ts', import.meta.url));
 
@@ -53,6 +54,18 @@ it('credits once when the server is killed between sending and hearing back', as
   next.clock.offsetMs = 30_000;
   await eventually(async () => expect((await next.admin.get('/fleet/transactions')).items[0].status).toBe('done'));
   expect([drivers[0].balance, yandex.calls.filter(({ path }) => path === SEND).length]).toEqual([900, 1]);
+});
+
+it('does not send again what a restored backup still holds as unsent', async () => {
+  const { yandex, serve, drivers } = await sharedSetting();
+  const restored = await serve({});
+  const cause = { id: uuid(), source: 'quick', driverId: drivers[0].id, amount: '9.00', comment: null, userId: null };
+  await queuePosting(restored.context.db, { ...cause, refId: cause.id }, new Date(Date.now() - 3_600_000));
+  yandex.park.book(cause.driverId, 'partner_service_external_event_topup', 900, `Quick operation [${cause.id}]`);
+
+  const { admin } = await serve(yandex.env);
+  await eventually(async () => expect((await admin.get('/fleet/transactions')).items[0].status).toBe('done'));
+  expect(drivers[0].balance).toBe(900);
 });
 
 it.each(['repeat', 'refuse'] as const)('two servers keep balances exact through mixed faults (%s)', async (replay) => {
