@@ -15,7 +15,7 @@ const DAY_MS = 86_400_000;
 /** A session ends after this long unused. */
 const IDLE_LIFE_MS = 30 * DAY_MS;
 
-const digest = (token: string) => createHash('sha256').update(token).digest('base64url');
+export const digest = (token: string) => createHash('sha256').update(token).digest('base64url');
 const expiryFrom = (now: Date) => new Date(now.getTime() + IDLE_LIFE_MS).toISOString();
 
 export const tokenHashOf = (request: FastifyRequest): string =>
