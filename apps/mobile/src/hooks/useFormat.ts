@@ -19,6 +19,9 @@ export function useFormat(otherTimezone?: string) {
     const day = (date: Day) =>
       formatDay(date, language, date.slice(0, 4) === today().slice(0, 4) ? 'D MMM' : 'D MMM YYYY');
     const number = (value: number | string) => formatDecimal(String(value), language);
+    const quantity = (qty: number, unit: Unit) =>
+      unit === 'kg' ? i18n.t('common.kilograms', { value: formatKilograms(qty, language) }) : number(qty);
+    const inStock = i18n.t('common.inStock');
     return {
       language,
       timezone,
@@ -29,8 +32,8 @@ export function useFormat(otherTimezone?: string) {
       signedMoney: (amount: Money) => (isPositive(amount) ? '+' : '') + formatMoney(amount, language),
       /** For chips, where round sums are the rule and room is short. */
       shortMoney: (amount: Money) => formatMoney(amount.replace(/\.00$/, ''), language),
-      quantity: (qty: number, unit: Unit) =>
-        unit === 'kg' ? i18n.t('common.kilograms', { value: formatKilograms(qty, language) }) : number(qty),
+      quantity,
+      stock: (qty: number, unit: Unit) => `${inStock} ${quantity(qty, unit)}`,
       month: (date: Day) => formatDay(date, language, 'MMMM YYYY'),
       time: (instant: string) => timeIn(instant, timezone),
       dateTime: (instant: string) => `${day(dayIn(instant, timezone))}, ${timeIn(instant, timezone)}`,

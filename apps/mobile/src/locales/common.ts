@@ -53,6 +53,7 @@ export const texts = {
   terminal: ['Terminal', 'Терминал', 'Terminal'],
   debt: ['Debt', 'В долг', 'Nasiya'],
   kilograms: ['{{value}} kg', '{{value}} кг', '{{value}} kg'],
+  inStock: ['Stock', 'Остаток', 'Qoldiq'],
   choose: ['Choose', 'Выберите', 'Tanlang'],
   loading: ['Loading', 'Загрузка', 'Yuklanmoqda'],
   nothingFound: [

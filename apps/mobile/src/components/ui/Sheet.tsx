@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
+import { useCovering } from './covered';
 import { confirmDiscard } from './discard';
 import { Text } from './Text';
 
@@ -31,6 +32,7 @@ export function Sheet({ title, onClose, dirty = false, footer, children }: Sheet
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const sheet = useRef<BottomSheet>(null);
+  useCovering();
 
   async function leave() {
     if (!dirty || (await confirmDiscard())) onClose();

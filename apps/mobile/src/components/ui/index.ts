@@ -3,6 +3,7 @@ export * from './Button';
 export * from './Card';
 export * from './Chips';
 export * from './confirm';
+export { useIsCovered } from './covered';
 export * from './discard';
 export * from './Icon';
 export * from './Keypad';

@@ -1,0 +1,67 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Blank, Icon, IconButton, Tap, Text } from '@/components/ui';
+import { useCart, useRegister } from '../hooks/useRegister';
+import { CartRow } from './CartRow';
+import { ParkedCarts } from './ParkedCarts';
+
+/** Shares of the window's height that the lines may take under the grid. */
+const SHARE = { folded: 0.17, unfolded: 0.45 };
+const ROW_HEIGHT = 56;
+
+/** Beside the grid it fills its column. Under the grid it shows the latest lines, and unfolds on a tap. */
+export function CartPanel({ isBeside }: { isBeside: boolean }) {
+  const { t } = useTranslation();
+  const register = useRegister();
+  const lines = useCart((cart) => cart.lines);
+  const hasParked = useCart((cart) => cart.parked.length > 0);
+  const latest = useCart((cart) => cart.lines.findIndex((line) => line.productId === cart.lastProductId));
+  const { height } = useWindowDimensions();
+  const [isUnfolded, setIsUnfolded] = useState(false);
+  const list = useRef<ScrollView>(null);
+  useEffect(
+    () => void (latest >= 0 && list.current?.scrollTo({ y: Math.max(latest - 1, 0) * ROW_HEIGHT, animated: false })),
+    [latest],
+  );
+
+  const isEmpty = lines.length === 0;
+  const canUnfold = !isBeside && lines.length > 2;
+  const Title = canUnfold ? Tap : View;
+  if (isEmpty && !hasParked && !isBeside) return null;
+  return (
+    <View className={isBeside ? 'flex-1' : ''}>
+      <View className="flex-row items-center gap-1 border-b border-divider pl-3 pr-1">
+        <Title
+          {...(canUnfold && { 'aria-expanded': isUnfolded, onPress: () => setIsUnfolded(!isUnfolded) })}
+          className="min-h-11 flex-1 flex-row items-center gap-1"
+        >
+          <Text variant="title" numberOfLines={1} className="shrink">
+            {isEmpty ? t('sales.cart') : t('sales.cartOf', { lines: lines.length })}
+          </Text>
+          {canUnfold && <Icon name={isUnfolded ? 'chevron-down' : 'chevron-up'} size={18} />}
+        </Title>
+        <ParkedCarts />
+        <IconButton icon="pause-circle-outline" label={t('sales.park')} disabled={isEmpty} onPress={register.park} />
+        <IconButton
+          icon="close-circle-outline"
+          label={t('sales.clearCart')}
+          disabled={isEmpty}
+          onPress={register.clear}
+        />
+      </View>
+      {isEmpty && isBeside && <Blank icon="cart-outline" hint={t('sales.emptyCart')} />}
+      <ScrollView
+        ref={list}
+        keyboardShouldPersistTaps="handled"
+        style={isBeside ? undefined : { maxHeight: height * (isUnfolded ? SHARE.unfolded : SHARE.folded) }}
+      >
+        <View role="list" aria-label={t('sales.cart')}>
+          {lines.map((line) => (
+            <CartRow key={line.productId} line={line} />
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ShelfProduct } from '@crm/core/catalog';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { Icon, Tap, Text } from '@/components/ui';
+import type { Format } from '@/hooks';
+import type { Register } from '../cart/register';
+
+interface ProductTileProps {
+  product: ShelfProduct;
+  stock: number;
+  /** Passed in, not looked up: a screenful of tiles is redrawn on every keystroke. */
+  register: Register;
+  format: Format;
+  onPress: (product: ShelfProduct) => void;
+}
+
+export const ProductTile = memo(function ProductTile({ product, stock, register, format, onPress }: ProductTileProps) {
+  const { id, name, unit, price, pinned } = product;
+  const inCart = useStore(register.store, ({ lines }) => lines.find((line) => line.productId === id)?.qty);
+  return (
+    <Tap
+      aria-label={name}
+      onPress={() => onPress(product)}
+      className={`m-1 h-[104px] rounded-2xl border-2 p-2 ${inCart ? 'border-ink-blue bg-tint-blue' : 'border-card bg-card'}`}
+    >
+      <Text variant="label" numberOfLines={2} className="h-9">
+        {name}
+      </Text>
+      <Text variant="title" ink="blue" numberOfLines={1} className="mt-auto">
+        {format.money(price)}
+      </Text>
+      <Text variant="caption" ink={stock > 0 ? 'grey' : 'orange'} numberOfLines={1}>
+        {format.stock(stock, unit)}
+      </Text>
+      {inCart ? (
+        <View className="absolute bottom-1.5 right-1.5 h-6 min-w-6 items-center justify-center rounded-full bg-primary px-1.5">
+          <Text variant="tiny" ink="white">
+            {format.quantity(inCart, unit)}
+          </Text>
+        </View>
+      ) : (
+        pinned && (
+          <View className="absolute bottom-2 right-2">
+            <Icon name="star" size={14} ink="orange" />
+          </View>
+        )
+      )}
+    </Tap>
+  );
+});
