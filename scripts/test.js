@@ -4,12 +4,14 @@ import { join } from 'node:path';
 import { expo } from './lib/build-web.js';
 import { chromiumOptions } from './lib/chromium.js';
 import { install } from './lib/install.js';
+import { videoPrograms } from './lib/mediamtx.js';
 import { postgresFolder } from './lib/postgres.js';
 import { root, run } from './lib/shell.js';
 
 // First, so that a missing program is named before minutes of other work.
 chromiumOptions();
 postgresFolder();
+videoPrograms();
 await install();
 await import('./build.js');
 

@@ -7,25 +7,24 @@ import { findOrInstall, onPath, stop } from './shell.js';
 const VERSION = '1.17.1';
 const PREFIX = join(homedir(), '.cache', 'retail-crm', `mediamtx-${VERSION}`);
 
-const find = () => onPath('mediamtx') ?? [join(PREFIX, 'bin', 'mediamtx')].find(existsSync);
+const find = () => process.env.MEDIAMTX || (onPath('mediamtx') ?? [join(PREFIX, 'bin', 'mediamtx')].find(existsSync));
 
-function mediamtx() {
+/** Finds MediaMTX, installing it into the user's cache first if it is missing and micromamba is there. */
+export function obtainMediaMtx() {
   if (!find() && onPath('micromamba')) {
     mkdirSync(dirname(PREFIX), { recursive: true });
     const args = ['create', '--yes', '--quiet', '--prefix', PREFIX, '--channel', 'conda-forge', `mediamtx=${VERSION}`];
     spawnSync('micromamba', args, { stdio: 'inherit' });
   }
-  return (
-    find() ??
-    stop(
-      `Install MediaMTX ${VERSION} with mediamtx on PATH: its makers' release (bluenviron/mediamtx) or conda-forge's ` +
-        'package. With micromamba on PATH this is done for you.',
-    )
-  );
+  return find();
 }
+
+const ADVICE =
+  `Install MediaMTX ${VERSION} with mediamtx on PATH: its makers' release (bluenviron/mediamtx) or conda-forge's ` +
+  'package. With micromamba on PATH this is done for you.';
 
 /** The paths of the two programs that video needs. A missing one is installed where that is possible. */
 export const videoPrograms = () => ({
-  mediamtx: mediamtx(),
+  mediamtx: obtainMediaMtx() ?? stop(ADVICE),
   ffmpeg: findOrInstall(() => onPath('ffmpeg'), 'ffmpeg', 'Install ffmpeg, with H.264 and AAC encoders.'),
 });

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import { prepareDemo } from '../demo/index.ts';
 import { randomPassword } from '../features/auth/index.ts';
 import { backUp, restore } from '../features/backups/index.ts';
+import { runRecorder } from '../features/cameras/index.ts';
 import { updateUser } from '../features/staff/index.ts';
 import { readSettings, serverSettings, SetupError, type Environment } from '../platform/config.ts';
 import { connect, targetOf, type Database } from '../platform/database.ts';
@@ -49,6 +50,7 @@ export const commands: Record<string, Command> = {
       await start(demo.env, demo).finally(demo.stop);
     },
   },
+  recorder: { summary: "Run MediaMTX at RECORDER_URL to record the shops' cameras", run: runRecorder },
   backup: {
     summary: 'Copy the whole database to a file; selling can go on',
     operand: 'FILE',

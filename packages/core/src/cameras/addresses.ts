@@ -1,4 +1,11 @@
-import { requiredText } from '../contract/index.ts';
+import { defineErrors, requiredText } from '../contract/index.ts';
+
+export const addressErrors = defineErrors({
+  camera_address: [400, 'Give an address such as rtsp://login:password@192.168.1.64/Streaming/Channels/101'],
+  recorder_address: [400, 'Give http://login:password@host:port, with a password of at least 12 letters and digits'],
+});
+
+const issueOf = (code: keyof typeof addressErrors) => ({ error: addressErrors[code]().message, params: { code } });
 
 const HOST = String.raw`(?:[a-z\d][a-z\d.-]*|\[[a-f\d:]+\])`;
 const PORT = String.raw`[1-9]\d{0,4}`;
@@ -43,13 +50,10 @@ export function formatCameraAddress({ scheme, login, password, host, port, path 
   return `${scheme}://${credentials}${host}${port ? `:${port}` : ''}${path}`;
 }
 
-export const cameraAddress = requiredText(500).refine((text) => !!parseCameraAddress(text), {
-  error: 'Give an address such as rtsp://login:password@192.168.1.64/Streaming/Channels/101',
-  params: { code: 'camera_address' },
-});
+export const cameraAddress = requiredText(500).refine((text) => !!parseCameraAddress(text), issueOf('camera_address'));
 
 /** A recorder listens on the given port and the two after it. */
-export const recorderAddress = requiredText(300).refine((text) => Number(RECORDER.exec(text)?.[1]) + 2 <= MAX_PORT, {
-  error: 'Give http://login:password@host:port, with a password of at least 12 letters and digits',
-  params: { code: 'recorder_address' },
-});
+export const recorderAddress = requiredText(300).refine(
+  (text) => Number(RECORDER.exec(text)?.[1]) + 2 <= MAX_PORT,
+  issueOf('recorder_address'),
+);

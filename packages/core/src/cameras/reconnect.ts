@@ -19,11 +19,12 @@ export function watchProgress(startedAt: number): (position: number, now: number
   let firstMoveAt: number | undefined;
   let lastMoveAt = startedAt;
   return (position, now) => {
-    if (position !== last) {
-      last = position;
+    // On Android a live position also falls, as the playlist's window slides on.
+    if (position > last) {
       lastMoveAt = now;
       firstMoveAt ??= now;
     }
+    last = position;
     if (firstMoveAt === undefined) return now - startedAt >= START_LIMIT_MS ? 'frozen' : 'starting';
     if (now - lastMoveAt >= FREEZE_LIMIT_MS) return 'frozen';
     return lastMoveAt - firstMoveAt >= STEADY_AFTER_MS ? 'steady' : 'playing';
