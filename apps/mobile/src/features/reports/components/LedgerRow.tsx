@@ -1,8 +1,8 @@
 import { voidOf, type LedgerLine } from '@crm/core/reports';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { RecordPills } from '@/components/records';
 import { Figure, IconTile, Pill, Row, Sheet, Text } from '@/components/ui';
-import { usePending } from '@/services/till';
 import { useWording } from '../hooks/useWording';
 import { describeEntry } from '../ledgerWording';
 
@@ -16,13 +16,14 @@ export function LedgerRow({ line, timezone, onPress }: LedgerProps & { onPress: 
   const { t, format } = wording;
   const { look, title, notes } = describeEntry(line, wording);
   const voided = voidOf(line);
-  const isPending = usePending(line.record.id) === 'waiting';
-  const marks = line.kind === 'failed' ? [] : [...new Set(line.record.marks)];
-  const pills = [
-    voided && <Pill key="voided" tone="red" label={t('common.voided')} />,
-    isPending && <Pill key="pending" tone="orange" label={t('common.pending')} />,
-    ...marks.map((mark) => <Pill key={mark} tone="orange" label={t(`reports.mark_${mark}`)} />),
-  ].filter(Boolean);
+  const pills = line.kind !== 'failed' && (
+    <>
+      <RecordPills record={line.record} />
+      {[...new Set(line.record.marks)].map((mark) => (
+        <Pill key={mark} tone="orange" label={t(`reports.mark_${mark}`)} />
+      ))}
+    </>
+  );
 
   return (
     <Row
@@ -31,7 +32,7 @@ export function LedgerRow({ line, timezone, onPress }: LedgerProps & { onPress: 
       caption={[format.time(line.record.createdAt), ...(voided ? [voided.reason] : notes)].filter(Boolean).join(' · ')}
       value={line.amount === null ? '—' : format.money(line.amount)}
       struck={!!voided}
-      pills={pills.length > 0 && pills}
+      pills={pills}
       onPress={onPress}
     />
   );

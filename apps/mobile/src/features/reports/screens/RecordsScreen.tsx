@@ -10,11 +10,11 @@ import {
 import { isEditable } from '@crm/core/shifts';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
-import { ReasonSheet } from '@/components/form';
 import { List, Screen } from '@/components/layout';
+import { VoidSheet } from '@/components/records';
 import { Button, Card, Figure } from '@/components/ui';
 import { useApi } from '@/services/queries';
-import { till } from '@/services/till';
+import type { VoidableKind } from '@/services/till';
 import { LedgerRow, LedgerSheet } from '../components/LedgerRow';
 import { useReportView } from '../hooks/useReportView';
 import { useWording, type Wording } from '../hooks/useWording';
@@ -32,11 +32,10 @@ function titleOf(topic: Topic, view: ReportView | undefined, { t, names }: Wordi
 }
 
 /** A sale's debt falls only with its sale. */
-function voiding(line: LedgerLine) {
+function voidableKind(line: LedgerLine): VoidableKind | undefined {
   const { kind, record } = line;
-  if (kind === 'failed' || kind === 'cartRemovals' || voidOf(line) || (kind === 'debts' && record.saleId))
-    return undefined;
-  return (reason: string) => till.voidRecord(kind, record.id, reason);
+  const isFixed = kind === 'failed' || kind === 'cartRemovals' || voidOf(line) || (kind === 'debts' && record.saleId);
+  return isFixed ? undefined : kind;
 }
 
 function LedgerTotal({ topic, lines, view }: { topic: Topic; lines: LedgerLine[]; view: ReportView }) {
@@ -70,7 +69,7 @@ export function RecordsScreen() {
 
   const wording = useWording(view?.shift.timezone);
   const { t, format } = wording;
-  const [opened, setOpened] = useState<{ line: LedgerLine; onVoid?: (reason: string) => unknown }>();
+  const [opened, setOpened] = useState<{ line: LedgerLine; voiding?: VoidableKind }>();
   const close = () => setOpened(undefined);
   function leaveFor(href: string) {
     close();
@@ -79,14 +78,14 @@ export function RecordsScreen() {
 
   function actionsFor(line: LedgerLine) {
     const { link } = describeEntry(line, wording);
-    const onVoid = held && isEditable(held.shift) && voiding(line);
+    const voiding = held && isEditable(held.shift) && voidableKind(line);
     const buttons = [
       link && <Button key="link" kind="outline" label={link.label} onPress={() => leaveFor(link.href)} />,
       held && line.kind === 'failed' && !line.record.settledReason && (
         <Button key="repair" label={t('reports.repair')} onPress={() => leaveFor('/sync')} />
       ),
-      onVoid && (
-        <Button key="void" kind="softDanger" label={t('common.void')} onPress={() => setOpened({ line, onVoid })} />
+      voiding && (
+        <Button key="void" kind="softDanger" label={t('common.void')} onPress={() => setOpened({ line, voiding })} />
       ),
     ].filter(Boolean);
     return buttons.length > 0 && buttons;
@@ -101,15 +100,14 @@ export function RecordsScreen() {
         header={view && !!lines?.length && <LedgerTotal topic={topic} lines={lines} view={view} />}
         blank={{ icon: 'receipt-outline', hint: t('reports.noRecords') }}
       />
-      {opened && !opened.onVoid && (
+      {opened && !opened.voiding && (
         <LedgerSheet line={opened.line} timezone={format.timezone} footer={actionsFor(opened.line)} onClose={close} />
       )}
-      {opened?.onVoid && (
-        <ReasonSheet
-          title={describeEntry(opened.line, wording).title}
-          confirmLabel={t('common.void')}
-          suggestions={[t('reports.mistake'), t('reports.twice')]}
-          onConfirm={opened.onVoid}
+      {opened?.voiding && (
+        <VoidSheet
+          kind={opened.voiding}
+          id={opened.line.record.id}
+          message={describeEntry(opened.line, wording).title}
           onClose={close}
         />
       )}
