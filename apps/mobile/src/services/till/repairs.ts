@@ -1,3 +1,4 @@
+import type { ProductRow } from '@crm/core/catalog';
 import { found } from '@crm/core/contract';
 import { isPositive, subtract, type Money } from '@crm/core/money';
 import type { Shift } from '@crm/core/shifts';
@@ -20,6 +21,8 @@ export interface Repairs {
 
 const SHIFT_CODES = ['shift_closed', 'shift_unknown', 'shift_already_open'];
 
+const archived = (row: ProductRow) => [...row.slice(0, -1), true] as ProductRow;
+
 function movedTo(shift: Shift, item: Item, needs: string[]): Item {
   // An earlier time would be flagged as a wrong clock.
   const createdAt = item.createdAt < shift.openedAt ? shift.openedAt : item.createdAt;
@@ -30,7 +33,8 @@ function movedTo(shift: Shift, item: Item, needs: string[]): Item {
   return { ...item, shiftId: shift.id, body, needs, draft: { ...item.draft, records }, failure: undefined };
 }
 
-export function repairsOf({ outbox, world }: Books, view: View, desk: Desk) {
+export function repairsOf(books: Books, view: View, desk: Desk) {
+  const { outbox, world } = books;
   const failedItem = (id: string) => found(outbox.overlay.failed.find((item) => item.id === id));
 
   /** The item, and what rests on it in its shift, in order. */
@@ -102,6 +106,8 @@ export function repairsOf({ outbox, world }: Books, view: View, desk: Desk) {
         const body = parse(syncApi.settle.body, { id: world.newId(), reason });
         const path = pathOf(syncApi.settle, id);
         await outbox.rewrite([{ ...item, action: 'settlement', path, body, needs: [], draft: {}, failure: undefined }]);
+        if (item.draft.product && item.branchId === books.place.branchId)
+          books.catalog?.put(archived(item.draft.product));
       }),
   };
 }

@@ -225,6 +225,35 @@ describe('a refused item', () => {
     ]);
   });
 
+  test('holds back the sales and the submission that rest on it, until it is given up', async () => {
+    const { phone, shift, report } = await atTheTill({ cashiersAddProducts: true });
+    const gum = await phone.till.addProduct({ name: 'Gum', price: '500' });
+    await phone.sell(gum);
+    await phone.till.submitShift(shift.id);
+    await phone.outbox.rewrite([{ ...phone.outbox.get(gum.id), body: { id: gum.id } }]);
+    await phone.sync();
+    expect([queueOf(phone), (await report()).status]).toEqual([['invalid_input', 'sale', 'submission'], 'open']);
+
+    await phone.till.giveUp(gum.id, 'Not ours');
+    await phone.sync();
+    expect([queueOf(phone), (await report()).status]).toEqual([['product_unknown'], 'submitted']);
+    expect((await admin.get(`/shifts/${shift.id}/records`)).failed).toMatchObject([{ amount: '500.00' }]);
+    expect(phone.shelf.search('gum')).toEqual([]);
+  });
+
+  test('frees the next shift once it is submitted again with the count that the branch now requires', async () => {
+    const { phone, shift, branch, report } = await atTheTill();
+    await phone.till.submitShift(shift.id);
+    const next = await phone.till.openShift();
+    await admin.patch(`/branches/${branch.id}`, { countRequired: true });
+    await phone.sync();
+    expect(queueOf(phone)).toEqual(['count_required', 'opening']);
+
+    await phone.till.submitShift(shift.id, { countedCash: '0' });
+    await phone.sync();
+    expect([(await report()).status, (await report(next.id)).status]).toEqual(['submitted', 'open']);
+  });
+
   test("moves with what rests on it to the shift that the user's other phone opened", async () => {
     const { phone, tea, openShift, report } = await atTheTill();
     await phone.till.voidRecord('sales', (await phone.sell(tea)).id, 'Mistake');

@@ -12,8 +12,10 @@ export function FailedCard({ item, failure }: { item: Item; failure: Failure }) 
   const { t } = useTranslation();
   const [isGivingUp, setIsGivingUp] = useState(false);
   const repair = useAction((run: (id: string) => Promise<unknown>) => run(item.id));
+  // The repairs on offer depend on which shift is open.
+  const hasOpenShift = useShifts().some(({ status }) => status === 'open');
   const { moveTo, needsShift, remainder, canGiveUp } = till.repairsFor(item);
-  const waitsForSubmission = useShifts().length > 0 && item.action === 'opening' && !moveTo;
+  const waitsForSubmission = hasOpenShift && failure.code === 'shift_already_open' && !moveTo;
   const refusal = new Refusal(failure.status, failure.code, failure.message, failure.params);
 
   async function move(id: string) {
@@ -28,9 +30,7 @@ export function FailedCard({ item, failure }: { item: Item; failure: Failure }) 
       <View className="gap-2 px-3 pb-3">
         <ErrorNotice error={refusal} />
         {needsShift && <Text variant="caption">{t('sync.openToMove')}</Text>}
-        {waitsForSubmission && failure.code === 'shift_already_open' && (
-          <Text variant="caption">{t('sync.submitOther')}</Text>
-        )}
+        {waitsForSubmission && <Text variant="caption">{t('sync.submitOther')}</Text>}
         {failure.code === 'count_required' && <Text variant="caption">{t('sync.countFirst')}</Text>}
         {moveTo && <Button label={t('sync.move')} onPress={() => repair.run(move)} />}
         {remainder && (
