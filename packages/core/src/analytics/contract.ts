@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { endpoint, id, pageOf, pageQuery, period, text } from '../contract/index.ts';
+import { endpoint, id, pageOf, pageQuery, period } from '../contract/index.ts';
 import { amount, unit } from '../money/index.ts';
 
 export const abcClass = z.enum(['A', 'B', 'C']);
@@ -46,7 +46,6 @@ export const analysisQuery = period.safeExtend({
     .describe('The order. "profit" leaves out products whose profit is unknown'),
   abc: abcClass.optional(),
   xyz: xyzClass.optional(),
-  q: text(120).optional(),
 });
 export type AnalysisQuery = z.output<typeof analysisQuery>;
 
@@ -55,7 +54,7 @@ export const analyticsApi = {
     method: 'GET',
     path: '/analytics/products',
     access: 'admin',
-    summary: "ABC and XYZ classes and profit of a period's products. `abc`, `xyz` and `q` narrow only the items",
+    summary: "ABC and XYZ classes and profit of a period's products. `abc` and `xyz` narrow only the items",
     query: analysisQuery,
     reply: pageOf(productFigures).extend(analysisSummary.shape),
   }),

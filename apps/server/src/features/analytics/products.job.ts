@@ -1,6 +1,5 @@
 import { classify, summaryOf, type AnalysisQuery, type ProductFigures, type WeekSpan } from '@crm/core/analytics';
 import { toMinor } from '@crm/core/money';
-import { MATCH, matcherFor, searchKey } from '@crm/core/search';
 import { openDatabase, type DatabaseTarget } from '../../platform/database.ts';
 import { defineJob } from '../../platform/jobs.ts';
 import { paginateList } from '../../platform/paging.ts';
@@ -12,14 +11,10 @@ const ORDERS: Record<AnalysisQuery['by'], (product: ProductFigures) => (string |
   profit: ({ profit, name, productId }) => [-toMinor(profit ?? '0.00'), name, productId],
 };
 
-function chosen(figures: ProductFigures[], { by, abc, xyz, q }: AnalysisQuery): ProductFigures[] {
-  const match = matcherFor(q ?? '');
+function chosen(figures: ProductFigures[], { by, abc, xyz }: AnalysisQuery): ProductFigures[] {
   return figures.filter(
     (product) =>
-      (!abc || product.abc === abc) &&
-      (!xyz || product.xyz === xyz) &&
-      (by !== 'profit' || product.profit !== null) &&
-      (!q || match(searchKey(`${product.name} ${product.article}`)) !== MATCH.none),
+      (!abc || product.abc === abc) && (!xyz || product.xyz === xyz) && (by !== 'profit' || product.profit !== null),
   );
 }
 

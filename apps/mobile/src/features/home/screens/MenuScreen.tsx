@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout';
 import { Avatar, CountBadge, IconTile, Row, RowGroup } from '@/components/ui';
+import { useUnreadMessages } from '@/features/chat';
 import { TodayByBranch, useWaitingCount } from '@/features/reports';
 import { ShiftCard } from '@/features/shifts';
 import { useUser } from '@/services/session';
@@ -11,7 +12,7 @@ export function MenuScreen() {
   const { t } = useTranslation();
   const user = useUser();
   const isAdmin = user.role === 'admin';
-  const waiting = useWaitingCount();
+  const counts: Record<string, number> = { '/review': useWaitingCount(), '/chat': useUnreadMessages() };
 
   return (
     <Screen>
@@ -25,7 +26,7 @@ export function MenuScreen() {
               key={path}
               leading={<IconTile name={icon} tone={tone} />}
               title={t(`home.${label}`)}
-              trailing={path === '/review' && waiting > 0 && <CountBadge count={waiting} />}
+              trailing={!!counts[path] && <CountBadge count={counts[path]} />}
               onPress={() => router.push(path)}
             />
           ))}

@@ -1,0 +1,1 @@
+export { KpiElementsScreen as default } from '@/features/payroll';

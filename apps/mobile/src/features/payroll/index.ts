@@ -1,0 +1,2 @@
+export { KpiElementsScreen } from './screens/KpiElementsScreen';
+export { PayrollScreen } from './screens/PayrollScreen';

@@ -1,0 +1,2 @@
+export { BoardScreen } from './screens/BoardScreen';
+export { TaskScreen } from './screens/TaskScreen';
