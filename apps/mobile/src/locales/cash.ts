@@ -1,3 +1,121 @@
-import type { Texts } from './types';
+import type { cashErrors } from '@crm/core/cash';
+import type { ErrorTexts, Texts } from './types';
 
-export const texts = {} satisfies Texts;
+export const texts = {
+  income: ['Income', 'Приход', 'Kirim'],
+  expense: ['Expense', 'Расход', 'Chiqim'],
+  transfer: ['Transfer', 'Перемещение', 'Oʻtkazma'],
+  inDrawer: ['In the drawer', 'В кассе', 'Kassada'],
+  afterCount: ['Shown after the count', 'Видно после пересчёта', 'Sanoqdan keyin koʻrinadi'],
+  entries: ['Entries', 'Записи', 'Yozuvlar'],
+  shiftEntries: ['Cash entries', 'Записи кассы', 'Kassa yozuvlari'],
+  noEntries: [
+    'No income or expense in this shift yet.',
+    'В этой смене ещё нет приходов и расходов.',
+    'Bu smenada hali kirim-chiqim yoʻq.',
+  ],
+  forgotten: ['Add a forgotten entry', 'Добавить забытую запись', 'Unutilgan yozuvni qoʻshish'],
+  notEditable: [
+    'This shift takes no new entries.',
+    'В эту смену больше нельзя добавлять записи.',
+    'Bu smenaga endi yozuv qoʻshib boʻlmaydi.',
+  ],
+  inOtherBranch: ['This shift is in another branch.', 'Эта смена в другом филиале.', 'Bu smena boshqa filialda.'],
+  switchBranch: ['Switch to it', 'Перейти в него', 'Unga oʻtish'],
+  askForCategory: [
+    'No categories here yet. An administrator adds them.',
+    'Здесь пока нет статей. Их добавляет администратор.',
+    'Bu yerda hali toifa yoʻq. Ularni administrator qoʻshadi.',
+  ],
+  number: ['Number', 'Номер', 'Raqam'],
+  tariff: ['Tariff', 'Тариф', 'Tarif'],
+  comment: ['Comment', 'Комментарий', 'Izoh'],
+  driver: ['Driver', 'Водитель', 'Haydovchi'],
+  required: ['Required', 'Обязательно', 'Majburiy'],
+  time: ['Time', 'Время', 'Vaqt'],
+  fleet_pending: ['Sending to fleet', 'Идёт в таксопарк', 'Taksoparkka ketmoqda'],
+  fleet_done: ['Posted to fleet', 'Проведено в таксопарке', 'Taksoparkka yozildi'],
+  fleet_failed: ['Fleet posting failed', 'Ошибка таксопарка', 'Taksopark xatosi'],
+  notTaken: [
+    'The server refused this. See why.',
+    'Сервер не принял запись. Узнать причину.',
+    'Server yozuvni qabul qilmadi. Sababini koʻring.',
+  ],
+
+  categories: ['Cash categories', 'Статьи кассы', 'Kassa toifalari'],
+  category: ['Category', 'Статья', 'Toifa'],
+  newCategory: ['New category', 'Новая статья', 'Yangi toifa'],
+  noCategories: [
+    'Cashiers record money under categories.',
+    'Кассиры записывают деньги по статьям.',
+    'Kassirlar pulni toifalar boʻyicha yozadi.',
+  ],
+  noBranch: ['Categories belong to a branch.', 'Статьи создаются в филиале.', 'Toifalar filialda yaratiladi.'],
+  addStarter: ['Add the starter set', 'Добавить базовый набор', 'Boshlangʻich toʻplamni qoʻshish'],
+  kind: ['Kind', 'Тип', 'Turi'],
+  icon: ['Icon', 'Значок', 'Belgi'],
+  iconNumber: ['Icon {{number}}', 'Значок {{number}}', '{{number}}-belgi'],
+  fields: ['Fields', 'Поля', 'Maydonlar'],
+  fieldsHint: ['Every entry has an amount.', 'Сумма есть в каждой записи.', 'Har bir yozuvda summa boʻladi.'],
+  off: ['Off', 'Нет', 'Yoʻq'],
+  optional: ['Optional', 'По желанию', 'Ixtiyoriy'],
+  driverHint: [
+    "An income credits the driver's fleet balance; an expense debits it.",
+    'Приход пополняет баланс водителя в таксопарке, расход — списывает.',
+    'Kirim haydovchining taksoparkdagi balansini toʻldiradi, chiqim esa kamaytiradi.',
+  ],
+  tariffs: ['Tariff list', 'Список тарифов', 'Tariflar roʻyxati'],
+  tariffsHint: [
+    'One a line. With none, the cashier types the tariff.',
+    'По одному в строке. Без списка кассир вводит тариф сам.',
+    'Har qatorda bittadan. Roʻyxat boʻlmasa, kassir tarifni oʻzi yozadi.',
+  ],
+  tariffsTooMany: [
+    'At most 50 lines of 80 characters',
+    'Не больше 50 строк по 80 символов',
+    'Koʻpi bilan 80 belgili 50 qator',
+  ],
+  templates: ['Templates', 'Шаблоны', 'Shablonlar'],
+  templatesHint: [
+    'Amounts that a cashier sets with one tap.',
+    'Суммы, которые кассир ставит одним нажатием.',
+    'Kassir bir bosishda qoʻyadigan summalar.',
+  ],
+  template: ['Template {{number}}', 'Шаблон {{number}}', '{{number}}-shablon'],
+  transferHint: [
+    'Moves the drawer but is neither income nor expense, like a collection to the safe.',
+    'Меняет остаток кассы, но не считается приходом или расходом, как инкассация.',
+    'Kassa qoldigʻini oʻzgartiradi, lekin kirim ham, chiqim ham emas, masalan inkassatsiya.',
+  ],
+  order: ['Place in the list', 'Место в списке', 'Roʻyxatdagi oʻrni'],
+  orderHint: [
+    'Numbered categories come first. The rest follow, the most used first.',
+    'Сначала идут статьи с номером, затем остальные, от самых частых.',
+    'Avval raqamli toifalar, keyin qolganlari, eng koʻp ishlatilganidan boshlab.',
+  ],
+  archivedHint: [
+    'Cashiers no longer see it. Its entries stay.',
+    'Кассиры её больше не видят. Записи сохраняются.',
+    'Kassirlar uni endi koʻrmaydi. Yozuvlari saqlanadi.',
+  ],
+  preview: ['What the cashier sees', 'Что увидит кассир', 'Kassir nimani koʻradi'],
+  copyTo: ['Copy to other branches', 'Копировать в другие филиалы', 'Boshqa filiallarga nusxalash'],
+  copyHint: [
+    'A category of the same kind and name there takes these settings.',
+    'Статья того же типа с тем же названием получит эти настройки.',
+    'U yerdagi turi va nomi bir xil toifa shu sozlamalarni oladi.',
+  ],
+
+  starterSupplier: ['Supplier', 'Поставщик', 'Yetkazib beruvchi'],
+  starterLunch: ['Lunch', 'Обед', 'Tushlik'],
+  starterTransport: ['Transport', 'Транспорт', 'Transport'],
+  starterOtherExpense: ['Other expense', 'Прочий расход', 'Boshqa chiqim'],
+  starterSafe: ['To the safe', 'Инкассация', 'Inkassatsiya'],
+  starterOtherIncome: ['Other income', 'Прочий приход', 'Boshqa kirim'],
+  starterChange: ['Change top-up', 'Размен', 'Mayda pul'],
+} satisfies Texts;
+
+export const errors: ErrorTexts<typeof cashErrors> = {
+  category_unknown: ['Этой статьи нет в филиале.', 'Bu toifa filialda yoʻq.'],
+  not_a_fleet_category: ['У этой статьи нет поля «Водитель».', 'Bu toifada haydovchi maydoni yoʻq.'],
+};

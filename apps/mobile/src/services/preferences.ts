@@ -7,6 +7,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 export interface Preferences {
   theme: 'system' | 'light' | 'dark';
   language: Language;
+  isSetupHidden?: boolean;
 }
 
 const deviceLanguage = () => languages.find((language) => language === getLocales()[0]?.languageCode) ?? 'en';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { byId, endpoint, id, pageOf, pageQuery, requiredText } from '../contract/index.ts';
+import { byId, defineErrors, endpoint, id, pageOf, pageQuery, requiredText } from '../contract/index.ts';
 import { amount, money, ZERO } from '../money/index.ts';
 import { isTimezone } from '../time/index.ts';
 
@@ -15,6 +15,19 @@ export const branch = z.object({
   scalePrefix: z.string().nullable(),
 });
 export type Branch = z.output<typeof branch>;
+
+export const DEFAULT_SETTINGS: Omit<Branch, 'id' | 'name' | 'timezone'> = {
+  countRequired: false,
+  blindCount: false,
+  roundingStep: null,
+  discountCeiling: 0,
+  cashiersAddProducts: false,
+  scalePrefix: null,
+};
+
+export const branchErrors = defineErrors({
+  timezone_unknown: [400, 'Give a timezone such as Asia/Tashkent.'],
+});
 
 export const branchInput = z.object({
   name: requiredText(120),
@@ -53,7 +66,7 @@ export const branchesApi = {
     path: '/branches',
     access: 'admin',
     summary: 'Create a branch',
-    body: branchInput,
+    body: branchInput.extend({ id: id.optional() }),
     reply: branch,
   }),
   update: endpoint({

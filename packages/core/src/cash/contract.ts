@@ -27,6 +27,8 @@ export const cashCategory = z.object({
 });
 export type CashCategory = z.output<typeof cashCategory>;
 
+export const MAX_TEMPLATES = 20;
+
 export const categoryFields = z.object({
   kind: cashKind,
   name: requiredText(80),
@@ -35,7 +37,7 @@ export const categoryFields = z.object({
   fields: z.array(cashField).max(10),
   requiredFields: z.array(cashField).max(10).optional(),
   tariffs: z.array(requiredText(80)).max(50).optional(),
-  templates: z.array(positiveMoney).max(20),
+  templates: z.array(positiveMoney).max(MAX_TEMPLATES),
   isTransfer: z.boolean().optional(),
 });
 export type CategoryFields = z.output<typeof categoryFields>;

@@ -6,7 +6,7 @@ import { Labelled, type LabelProps } from './Labelled';
 import { MomentBox } from './MomentBox';
 import type { MomentBoxProps } from './moments';
 import { Select } from './Select';
-import { Toggle, type SwitchProps } from './Switches';
+import { Check, Toggle, type SwitchProps } from './Switches';
 import { TextBox, type TextBoxProps } from './TextBox';
 
 interface Binding<Values extends FieldValues, Output> {
@@ -114,6 +114,28 @@ export function ChoiceField<Values extends FieldValues, Output>({
   return (
     <Labelled {...labels} error={error}>
       {look === 'chips' ? <ChipChoice wrap {...choice} /> : <Segments {...choice} />}
+    </Labelled>
+  );
+}
+
+/** Holds the values that are ticked. */
+export function ChecksField<Values extends FieldValues, Output>({
+  control,
+  name,
+  options,
+  ...labels
+}: Bound<Values, Output, LabelProps & { options: readonly Option<string>[] }>) {
+  const { value: ticked, onChange, error } = useBinding<string[], Values, Output>({ control, name }, []);
+  return (
+    <Labelled {...labels} error={error}>
+      {options.map(({ value, label }) => (
+        <Check
+          key={value}
+          label={label}
+          value={ticked.includes(value)}
+          onChange={(isOn) => onChange(isOn ? [...ticked, value] : ticked.filter((other) => other !== value))}
+        />
+      ))}
     </Labelled>
   );
 }

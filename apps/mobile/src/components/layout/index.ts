@@ -2,3 +2,4 @@ export * from './List';
 export * from './onDemand';
 export * from './Screen';
 export * from './TopBar';
+export * from './useEditor';

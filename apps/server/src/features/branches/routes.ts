@@ -1,4 +1,4 @@
-import { branchesApi, type Branch } from '@crm/core/branches';
+import { branchesApi, DEFAULT_SETTINGS, type Branch } from '@crm/core/branches';
 import { found } from '@crm/core/contract';
 import { toMinorOrNull } from '@crm/core/money';
 import { randomUUID } from 'node:crypto';
@@ -6,17 +6,9 @@ import type { Feature } from '../../platform/context.ts';
 import { bit } from '../../platform/database.ts';
 import { paginate } from '../../platform/paging.ts';
 import { route } from '../../platform/route.ts';
+import { readBranch } from './access.ts';
 import { lockBranch, newEpoch } from './changes.ts';
 import { toBranch } from './store.ts';
-
-const DEFAULTS = {
-  countRequired: false,
-  blindCount: false,
-  roundingStep: null,
-  discountCeiling: 0,
-  cashiersAddProducts: false,
-  scalePrefix: null,
-};
 
 const toColumns = (branch: Branch) => ({
   ...branch,
@@ -36,12 +28,13 @@ export const branches: Feature = {
     }),
 
     route(branchesApi.create, async ({ db, body }) => {
-      const branch = { id: randomUUID(), ...DEFAULTS, ...body };
+      const branch = { id: randomUUID(), ...DEFAULT_SETTINGS, ...body };
       await db
         .insertInto('branches')
         .values({ ...toColumns(branch), epoch: newEpoch(), seq: 0 })
+        .onConflict((conflict) => conflict.column('id').doNothing())
         .execute();
-      return branch;
+      return toBranch(await readBranch(db, branch.id));
     }),
 
     route(branchesApi.update, ({ db, now, params, body }) =>

@@ -4,6 +4,7 @@ import { Screen } from '@/components/layout';
 import { Avatar, CountBadge, IconTile, Row, RowGroup } from '@/components/ui';
 import { useUnreadMessages } from '@/features/chat';
 import { TodayByBranch, useWaitingCount } from '@/features/reports';
+import { SetupGuide } from '@/features/setup';
 import { ShiftCard } from '@/features/shifts';
 import { useUser } from '@/services/session';
 import { MENU } from '../constants/menu';
@@ -17,6 +18,7 @@ export function MenuScreen() {
   return (
     <Screen>
       <Row leading={<Avatar name={user.name} />} title={user.name} caption={t(`home.${user.role}`)} />
+      {isAdmin && <SetupGuide />}
       {isAdmin && <TodayByBranch />}
       <ShiftCard />
       {MENU.filter((section) => isAdmin || !section.forAdmins).map(({ title, entries }) => (

@@ -1,0 +1,1 @@
+export { ForgottenEntryScreen as default } from '@/features/cash';
