@@ -53,7 +53,7 @@ export function SearchBox({
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={200}
-        className={`${boxClass()} px-10`}
+        className={`${boxClass()} pl-10 pr-10`}
         {...input}
       />
       <View pointerEvents="none" className="absolute left-3">
