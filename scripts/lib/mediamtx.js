@@ -2,7 +2,8 @@ import { spawnSync } from 'node:child_process';
 import { existsSync, mkdirSync } from 'node:fs';
 import { homedir } from 'node:os';
 import { dirname, join } from 'node:path';
-import { findOrInstall, onPath, stop } from './shell.js';
+import { ffmpegProgram } from './ffmpeg.js';
+import { onPath, stop } from './shell.js';
 
 const VERSION = '1.17.1';
 const PREFIX = join(homedir(), '.cache', 'retail-crm', `mediamtx-${VERSION}`);
@@ -26,5 +27,5 @@ const ADVICE =
 /** The paths of the two programs that video needs. A missing one is installed where that is possible. */
 export const videoPrograms = () => ({
   mediamtx: obtainMediaMtx() ?? stop(ADVICE),
-  ffmpeg: findOrInstall(() => onPath('ffmpeg'), 'ffmpeg', 'Install ffmpeg, with H.264 and AAC encoders.'),
+  ffmpeg: ffmpegProgram(),
 });

@@ -51,7 +51,7 @@ export const texts = {
   parkedCarts: ['Parked carts', 'Отложенные корзины', 'Kutayotgan savatlar'],
   pay: ['Pay', 'Оплатить', 'Toʻlash'],
   exactCash: ['Exact cash', 'Без сдачи', 'Qaytimsiz'],
-  totalRounded: ['Total (in cash {{due, money}})', 'Итого (наличными {{due, money}})', 'Jami (naqd {{due, money}})'],
+  totalRounded: ['In cash {{due, money}}', 'Наличными {{due, money}}', 'Naqd {{due, money}}'],
   payment: ['Payment', 'Оплата', 'Toʻlov'],
   dueInCash: ['Due in cash', 'К оплате наличными', 'Naqd toʻlanadi'],
   received: ['Cash received', 'Получено наличными', 'Olingan naqd pul'],

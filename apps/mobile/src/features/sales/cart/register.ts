@@ -2,7 +2,7 @@ import { Refusal } from '@crm/core/contract';
 import { compare, MAX_MONEY, type Money } from '@crm/core/money';
 import { addToCart, cartTotal, changeLine, type CartLine, type CartProduct, type Sale } from '@crm/core/sales';
 import { createStore } from 'zustand/vanilla';
-import { phoneErrors } from '@/services/errors';
+import { phoneErrors } from '../../../services/errors';
 import type { Storage } from '@/services/storage';
 import type { Engine } from '@/services/till/engine';
 

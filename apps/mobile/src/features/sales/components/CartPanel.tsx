@@ -6,8 +6,8 @@ import { useCart, useRegister } from '../hooks/useRegister';
 import { CartRow } from './CartRow';
 import { ParkedCarts } from './ParkedCarts';
 
-/** Shares of the window's height that the lines may take under the grid. */
-const SHARE = { folded: 0.17, unfolded: 0.45 };
+const TALL_WINDOW = 760;
+const UNFOLDED_SHARE = 0.45;
 const ROW_HEIGHT = 56;
 
 /** Beside the grid it fills its column. Under the grid it shows the latest lines, and unfolds on a tap. */
@@ -19,14 +19,18 @@ export function CartPanel({ isBeside }: { isBeside: boolean }) {
   const latest = useCart((cart) => cart.lines.findIndex((line) => line.productId === cart.lastProductId));
   const { height } = useWindowDimensions();
   const [isUnfolded, setIsUnfolded] = useState(false);
+  const foldedRows = height < TALL_WINDOW ? 1 : 2;
   const list = useRef<ScrollView>(null);
   useEffect(
-    () => void (latest >= 0 && list.current?.scrollTo({ y: Math.max(latest - 1, 0) * ROW_HEIGHT, animated: false })),
-    [latest],
+    () =>
+      void (
+        latest >= 0 && list.current?.scrollTo({ y: Math.max(latest + 1 - foldedRows, 0) * ROW_HEIGHT, animated: false })
+      ),
+    [latest, foldedRows],
   );
 
   const isEmpty = lines.length === 0;
-  const canUnfold = !isBeside && lines.length > 2;
+  const canUnfold = !isBeside && lines.length > foldedRows;
   const Title = canUnfold ? Tap : View;
   if (isEmpty && !hasParked && !isBeside) return null;
   return (
@@ -54,7 +58,7 @@ export function CartPanel({ isBeside }: { isBeside: boolean }) {
       <ScrollView
         ref={list}
         keyboardShouldPersistTaps="handled"
-        style={isBeside ? undefined : { maxHeight: height * (isUnfolded ? SHARE.unfolded : SHARE.folded) }}
+        style={isBeside ? undefined : { maxHeight: isUnfolded ? height * UNFOLDED_SHARE : foldedRows * ROW_HEIGHT }}
       >
         <View role="list" aria-label={t('sales.cart')}>
           {lines.map((line) => (

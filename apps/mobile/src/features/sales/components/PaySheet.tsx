@@ -1,6 +1,6 @@
 import { debtTermsForm } from '@crm/core/debts';
 import { isNegative, negate, subtract, ZERO, type Money } from '@crm/core/money';
-import { cashDue, likelyTenders, partOf, roundingFor, type Method, type Sale } from '@crm/core/sales';
+import { BANKNOTES, cashDue, likelyTenders, partOf, roundingFor, type Method, type Sale } from '@crm/core/sales';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -98,7 +98,7 @@ function MethodSheet({ total, step, onChoose, onSplit, onClose }: MethodSheetPro
           onChange={setReceived}
         />
         <ChipChoice
-          options={likelyTenders(due).map((value) => ({ value, label: format.shortMoney(value) }))}
+          options={likelyTenders(due, BANKNOTES.length).map((value) => ({ value, label: format.shortMoney(value) }))}
           value={received}
           onChange={setReceived}
         />

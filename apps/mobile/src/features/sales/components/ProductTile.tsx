@@ -22,7 +22,7 @@ export const ProductTile = memo(function ProductTile({ product, stock, register,
     <Tap
       aria-label={name}
       onPress={() => onPress(product)}
-      className={`m-1 h-[104px] rounded-2xl border-2 p-2 ${inCart ? 'border-ink-blue bg-tint-blue' : 'border-card bg-card'}`}
+      className={`m-1 h-24 rounded-2xl border-2 px-2 py-1.5 ${inCart ? 'border-ink-blue bg-tint-blue' : 'border-card bg-card'}`}
     >
       <Text variant="label" numberOfLines={2} className="h-9">
         {name}

@@ -34,7 +34,9 @@ function RunningTotal() {
   return (
     <View className="flex-row items-center gap-3 border-t border-divider p-3">
       <View className="flex-1">
-        <Text variant="caption">{t('sales.cartOf', { lines: lines.length })}</Text>
+        <Text variant="caption" testID="scanned-lines">
+          {t('sales.cartOf', { lines: lines.length })}
+        </Text>
         <Text variant="heading">{format.money(cartTotal(lines))}</Text>
       </View>
       <Button label={t('common.done')} onPress={goBack} className="min-w-32" />
