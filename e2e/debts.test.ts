@@ -5,6 +5,24 @@ import { expect, test } from './support/fixtures.ts';
 
 const yesterday = () => addDays(dayIn(Date.now(), 'Asia/Tashkent'), -1);
 
+test('acceptance 3: a sale on a debt due yesterday is listed as overdue', async ({ page, shop }) => {
+  await shop.product({ name: 'Tea', price: '150' });
+  await shop.openShift();
+  await signIn(page, shop.cashier);
+  await button(page, /^Tea/).click();
+  await button(page, 'Pay').click();
+  await button(sheet(page), 'Debt').click();
+  await field(page, 'Debtor name').fill('Test Buyer');
+  await field(page, 'Due date').fill(yesterday());
+  await button(page, 'Confirm').click();
+
+  await openTab(page, 'Debts');
+  await expect(button(page, /^Test Buyer/)).toContainText(/150\.00.*Overdue/);
+  await expect
+    .poll(async () => (await shop.cashier.get(`/debts?branchId=${shop.branch.id}&overdue=true`)).items)
+    .toMatchObject([{ debtorName: 'Test Buyer', remaining: '150.00' }]);
+});
+
 test('acceptance 4: a payment above the debt is refused, and a partial one is kept', async ({ page, shop }) => {
   const shift = await shop.openShift();
   const terms = { debtorName: 'Test Buyer', amount: '150', dueDate: '2099-01-01' };
@@ -49,7 +67,7 @@ test('offline, two debts go to one debtor, and are sorted, filtered and found', 
   await page.getByRole('switch', { name: 'Cash lent from the drawer' }).click();
   await button(page, 'Save').click();
 
-  const rows = button(page, /^Oʻktam aka Due/);
+  const rows = button(page, /^Oʻktam aka .* Due/);
   // The list reuses its rows, so their order on screen is not their order in the page.
   const topOf = async (hasText: RegExp) => (await rows.filter({ hasText }).boundingBox())!.y;
   await expect.poll(async () => (await topOf(/High priority.*Pending/)) < (await topOf(/Overdue.*Pending/))).toBe(true);

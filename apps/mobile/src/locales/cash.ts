@@ -8,6 +8,8 @@ export const texts = {
   inDrawer: ['In the drawer', 'В кассе', 'Kassada'],
   afterCount: ['Shown after the count', 'Видно после пересчёта', 'Sanoqdan keyin koʻrinadi'],
   entries: ['Entries', 'Записи', 'Yozuvlar'],
+  waiting: ['Not sent: {{waiting}}', 'Не отправлено: {{waiting}}', 'Yuborilmagan: {{waiting}}'],
+  noDriver: ['Without a driver', 'Без водителя', 'Haydovchisiz'],
   shiftEntries: ['Cash entries', 'Записи кассы', 'Kassa yozuvlari'],
   noEntries: [
     'No income or expense in this shift yet.',

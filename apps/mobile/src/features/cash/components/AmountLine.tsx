@@ -75,7 +75,7 @@ export function AmountLine({ control, layout, input, hasKeypad = false, onSubmit
           value={input.text}
           onChangeText={input.type}
           onSubmitEditing={onSubmit}
-          className={`h-12 min-w-0 flex-1 py-0 font-bold tabular-nums ${size} ${tones[tone].ink}`}
+          className={`h-12 min-w-0 flex-1 py-0 font-bold ${size} ${tones[tone].ink}`}
         />
         {!layout.isTransfer && <MethodButton control={control} />}
       </View>

@@ -75,7 +75,7 @@ export function Desk({ shift, title, onSaved }: DeskProps) {
   const {
     reset,
     getValues,
-    formState: { submitCount, errors },
+    formState: { submitCount, errors, isDirty },
   } = form;
   const hasFieldError = Object.keys(errors).some((name) => name !== 'amount');
 
@@ -85,12 +85,14 @@ export function Desk({ shift, title, onSaved }: DeskProps) {
   }, [hasFieldError, submitCount]);
 
   // What was typed survives a change of mind, but a tariff or driver belongs to the category it was picked under.
-  useEffect(() => reset({ ...getValues(), tariff: '', driverId: null }), [chosen?.id, reset, getValues]);
+  useEffect(() => {
+    reset({ ...getValues(), tariff: '', driverId: null }, { keepDefaultValues: true });
+  }, [chosen?.id, reset, getValues]);
 
   const open = entries.find(({ id }) => id === openId);
   const last = entries.at(-1);
   return (
-    <Screen title={title} scroll={false} footer={chosen && <AmountPad form={form} layout={chosen} />}>
+    <Screen title={title} dirty={isDirty} scroll={false} footer={chosen && <AmountPad form={form} layout={chosen} />}>
       <ScrollView
         ref={scroller}
         tabIndex={0}

@@ -2,7 +2,7 @@ import type { CashField, EntryLayout } from '@crm/core/cash';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Labelled, TextField } from '@/components/form';
-import { ChipChoice, Text } from '@/components/ui';
+import { Button, ChipChoice, Text } from '@/components/ui';
 import { DriverField } from '@/features/fleet';
 import type { EntryForm } from '../hooks/useEntryForm';
 
@@ -27,13 +27,18 @@ export function EntryFields({ control, layout: { fields, requiredFields, tariffs
           control={control}
           name="driverId"
           render={({ field, fieldState }) => (
-            <DriverField
-              {...labelOf('driver')}
-              categoryId={categoryId}
-              value={field.value ?? null}
-              error={fieldState.error?.message}
-              onChange={field.onChange}
-            />
+            <>
+              <DriverField
+                {...labelOf('driver')}
+                categoryId={categoryId}
+                value={field.value ?? null}
+                error={fieldState.error?.message}
+                onChange={field.onChange}
+              />
+              {!!field.value && !requiredFields.includes('driver') && (
+                <Button kind="link" label={t('cash.noDriver')} onPress={() => field.onChange(null)} />
+              )}
+            </>
           )}
         />
       )}

@@ -62,10 +62,11 @@ export function EntrySheet({ entry, onClose }: { entry: CashOperation; onClose: 
       <View className="gap-1">
         <Figure label={t('cash.kind')} value={t(entry.isTransfer ? 'cash.transfer' : `cash.${entry.kind}`)} />
         <Figure label={t('cash.time')} value={format.dateTime(entry.createdAt)} />
-        {(['number', 'tariff', 'comment'] as const).map(
+        {(['number', 'tariff'] as const).map(
           (field) => entry[field] !== null && <Figure key={field} label={t(`cash.${field}`)} value={entry[field]} />,
         )}
       </View>
+      {entry.comment !== null && <Notice tone="grey" icon="chatbox-outline" text={entry.comment} />}
       {entry.voided && <Notice tone="grey" text={t('common.voidedBecause', { reason: entry.voided.reason })} />}
       {isRefused && <Notice tone="red" text={t('cash.notTaken')} onPress={showRefusal} />}
       {entry.fleetSync === 'failed' && <FleetFailure entry={entry} />}

@@ -26,9 +26,7 @@ function GroupHeading({ entry, subtotal }: { entry: CashOperation; subtotal: Mon
         </Text>
         <Text variant="caption">{t(entry.isTransfer ? 'cash.transfer' : `cash.${entry.kind}`)}</Text>
       </View>
-      <Text variant="title" className="tabular-nums">
-        {format.signedMoney(signedAmount({ ...entry, amount: subtotal }))}
-      </Text>
+      <Text variant="title">{format.signedMoney(signedAmount({ ...entry, amount: subtotal }))}</Text>
     </View>
   );
 }

@@ -23,7 +23,7 @@ function DebtorRow({ debtor, ...row }: { debtor: DebtorBalance } & Pick<RowProps
       <Row
         leading={<Avatar name={debtor.name} />}
         title={debtor.name}
-        caption={[owes, debtor.phone].filter(Boolean).join(' · ')}
+        caption={[owes, debtor.phone].filter(Boolean).join('\n')}
         pills={debtor.overdue && <Pill tone="red" label={t('debts.overdue')} />}
         {...row}
       />

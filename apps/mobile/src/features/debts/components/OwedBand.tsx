@@ -19,7 +19,7 @@ export function OwedBand({ open, overdue }: { open: Debt[]; overdue: Debt[] }) {
         <Text variant="label" ink="red">
           {t('debts.totalOwed')}
         </Text>
-        <Text variant="heading" ink="red" className="tabular-nums">
+        <Text variant="heading" ink="red">
           {format.money(owedOn(open))}
         </Text>
         {overdue.length > 0 && (
