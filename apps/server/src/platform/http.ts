@@ -2,9 +2,9 @@ import { commonErrors, type Endpoint } from '@crm/core/contract';
 import type { User } from '@crm/core/staff';
 import { MAX_BODY_BYTES } from '@crm/core/sync';
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
+import helmet from 'helmet';
 import type { Context } from './context.ts';
 import { toFailure } from './failure.ts';
 import { describeApi, documentationOf } from './openapi.ts';
@@ -27,7 +27,8 @@ export interface HttpOptions {
   webRoot?: string;
 }
 
-const securityHeaders = {
+// Built once. Fastify's own plugin builds them again for every request.
+const setSecurityHeaders = helmet({
   contentSecurityPolicy: {
     directives: {
       // The barcode reader is WebAssembly.
@@ -41,7 +42,7 @@ const securityHeaders = {
       upgradeInsecureRequests: null,
     },
   },
-};
+});
 
 async function serveApi(api: FastifyInstance, context: Context, { routes, authenticate }: HttpOptions) {
   await api.register(multipart);
@@ -103,7 +104,7 @@ export async function createHttpServer(context: Context, options: HttpOptions): 
     done();
   });
 
-  await app.register(helmet, securityHeaders);
+  app.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
   await describeApi(app);
   await app.register((api) => serveApi(api, context, options), { prefix: '/api' });
   await serveWebApp(app, options.webRoot);

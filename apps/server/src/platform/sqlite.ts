@@ -32,14 +32,20 @@ class TransactionalSchemaAdapter extends SqliteAdapter {
   }
 }
 
-export function sqliteDialect(file: string): Dialect {
+export function openSqlite(file: string): Sqlite.Database {
   mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
   const sqlite = new Sqlite(file);
   sqlite.pragma('journal_mode = WAL');
   // A reopened WAL database falls back to NORMAL, which can lose a commit when the power fails.
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
+  // A sale touches some 30 pages, many of them the last sale's. A longer log copies each to the database less often.
+  sqlite.pragma('wal_autocheckpoint = 4000');
+  return sqlite;
+}
 
+export function sqliteDialect(file: string): Dialect {
+  const sqlite = openSqlite(file);
   // Kysely prepares every query afresh, which costs a third of a sale's time.
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 500,
