@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { defineErrors, requiredText } from '../contract/index.ts';
 
 export const addressErrors = defineErrors({
@@ -14,9 +15,15 @@ const CAMERA = new RegExp(
   String.raw`^(rtsps?)://(?:([\w.~%-]+):([!-.0-~]+)@)?(${HOST})(?::(${PORT}))?(/(?:[\w.~/?&=:,;+-]|%[a-f\d]{2})*)?$`,
   'i',
 );
-const RECORDER = new RegExp(String.raw`^http://[\w.-]+:[\w.~-]{12,}@${HOST}:(${PORT})/?$`, 'i');
+const RECORDER = new RegExp(String.raw`^http://[\w.-]+:[\w.~-]{12,}@(${HOST}):(${PORT})/?$`, 'i');
 
 const MAX_PORT = 65_535;
+
+/** Stricter than URL parsers, so that none of them can later fail on a saved address and print it. */
+const isHost = (host: string) =>
+  host.startsWith('[')
+    ? z.ipv6().safeParse(host.slice(1, -1)).success
+    : z.ipv4().safeParse(host).success || /^(?!.*xn--)([a-z\d-]+\.)*[a-z][a-z\d-]*$/i.test(host);
 
 export interface CameraAddress {
   scheme: string;
@@ -34,7 +41,7 @@ const unescaped = (text: string) =>
 /** Only RTSP: the recorder's other kinds of source would open local sockets, devices or its own paths. */
 export function parseCameraAddress(text: string): CameraAddress | undefined {
   const [, scheme, login = '', password = '', host, port, path = ''] = CAMERA.exec(text) ?? [];
-  if (!scheme || !host || Number(port) > MAX_PORT) return undefined;
+  if (!scheme || !host || !isHost(host) || Number(port) > MAX_PORT) return undefined;
   return {
     scheme: scheme.toLowerCase(),
     login: unescaped(login),
@@ -53,7 +60,9 @@ export function formatCameraAddress({ scheme, login, password, host, port, path 
 export const cameraAddress = requiredText(500).refine((text) => !!parseCameraAddress(text), issueOf('camera_address'));
 
 /** A recorder listens on the given port and the two after it. */
-export const recorderAddress = requiredText(300).refine(
-  (text) => Number(RECORDER.exec(text)?.[1]) + 2 <= MAX_PORT,
-  issueOf('recorder_address'),
-);
+function isRecorder(text: string): boolean {
+  const [, host = '', port] = RECORDER.exec(text) ?? [];
+  return isHost(host) && Number(port) + 2 <= MAX_PORT;
+}
+
+export const recorderAddress = requiredText(300).refine(isRecorder, issueOf('recorder_address'));

@@ -36,6 +36,19 @@ describe('addresses', () => {
     'rtsp://a@door',
   ])('%s is no camera', (text) => expect(parseCameraAddress(text)).toBeUndefined());
 
+  test('every host that is accepted is one that a URL can hold', () => {
+    const pieces = fc.array(fc.constantFrom('1', '999', '0x', 'a', 'xn--', '.', '-', '[', ']', '::'), { maxLength: 7 });
+    const examples: [string[]][] = [[['1.2.3.999']], [['[1]']], [['xn--a']]];
+    fc.assert(
+      fc.property(pieces, (parts) => {
+        const address = `http://crm:abcdefghijkl@${parts.join('')}:9996`;
+        return !recorderAddress.safeParse(address).success || URL.canParse(address);
+      }),
+      { seed: 1, numRuns: 3000, examples },
+    );
+    expect(parseCameraAddress('rtsp://[fd00::1]:554/a')?.host).toBe('[fd00::1]');
+  });
+
   test('a recorder needs a real password and room for its three ports', () => {
     const isValid = (text: string) => recorderAddress.safeParse(text).success;
     expect(isValid('http://crm:abcdefghijkl@shop:9996')).toBe(true);

@@ -50,6 +50,6 @@ export const toColumns = ({
   hasSpeaker: hasSpeaker === undefined ? undefined : bit(hasSpeaker),
 });
 
-/** Only the hash of a secret in an address is stored, so a backup opens no stream. */
+/** Tickets and intake tokens are stored as hashes, like sessions. */
 export const newSecret = (): string => randomBytes(24).toString('base64url');
 export const hashOf = (secret: string): string => createHash('sha256').update(secret).digest('base64url');

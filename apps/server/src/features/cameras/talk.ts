@@ -26,6 +26,8 @@ declare module '../../platform/database.ts' {
 const IDLE_MS = 4000;
 /** After this long without a sign of life, the process that held the speaker has died. */
 const ABANDONED_MS = 20_000;
+/** No microphone gets this far ahead of the speaker. */
+const MAX_BACKLOG_BYTES = 4 * 2 ** 20;
 const POLL_MS = 40;
 /** How long sound that was already received may go on after the last chunk. */
 const DRAIN_MS = 15_000;
@@ -59,7 +61,7 @@ function release({ db }: Context, cameraId: string, id: string): Promise<void> {
 
 async function feed(context: Context, cameraId: string, talkId: string, encoder: Writable, signal: AbortSignal) {
   let heardAt = Date.now();
-  while (!signal.aborted && Date.now() - heardAt < IDLE_MS) {
+  while (!signal.aborted && Date.now() - heardAt < IDLE_MS && encoder.writableLength < MAX_BACKLOG_BYTES) {
     // Read first: once a talk shows as ended, all its chunks are there.
     const talk = await currentTalk(context, cameraId);
     const chunks = await context.db

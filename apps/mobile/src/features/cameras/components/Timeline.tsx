@@ -19,7 +19,7 @@ interface TimelineProps {
 const HEIGHT = 76;
 const TRACK = { y: 14, height: 36 };
 const INSET = 10;
-const THINNEST = 2;
+const THINNEST = 4;
 const HOURS = ['00', '03', '06', '09', '12', '15', '18', '21', '24'];
 const SPOKEN_STEP_MS = 1_800_000;
 const ADJUSTMENTS = [{ name: 'increment' }, { name: 'decrement' }];
