@@ -1,72 +1,38 @@
-import { barcodeKeys, readScaleLabel, readScan, type Scan } from '../barcode/index.ts';
-import type { Money, Unit } from '../money/index.ts';
-import { MATCH, matcherFor, queryTerms, searchKey } from '../search/index.ts';
-import type { ProductRow } from './contract.ts';
-
-export interface ShelfProduct {
-  id: string;
-  name: string;
-  article: string;
-  barcodes: string[];
-  group: string | null;
-  unit: Unit;
-  price: Money;
-  stock: number;
-  pinned: boolean;
-  archived: boolean;
-  searchKey: string;
-  barcodeKeys: string[];
-}
-
-/** A row with its keys worked out, which is the slow part, so that a stored catalog opens at once. */
-export type IndexedRow = [...ProductRow, searchKey: string, barcodeKeys: string[]];
-
-export function indexRow(row: ProductRow): IndexedRow {
-  const [, name, article, barcodes] = row;
-  return [...row, searchKey(`${name} ${article} ${barcodes.join(' ')}`), barcodes.flatMap(barcodeKeys)];
-}
-
-function fromRow(row: IndexedRow): ShelfProduct {
-  return {
-    id: row[0],
-    name: row[1],
-    article: row[2],
-    barcodes: row[3],
-    group: row[4],
-    unit: row[5],
-    price: row[6],
-    stock: row[7],
-    pinned: row[8],
-    archived: row[9],
-    searchKey: row[10],
-    barcodeKeys: row[11],
-  };
-}
-
-function toRow(p: ShelfProduct): IndexedRow {
-  return [
-    p.id,
-    p.name,
-    p.article,
-    p.barcodes,
-    p.group,
-    p.unit,
-    p.price,
-    p.stock,
-    p.pinned,
-    p.archived,
-    p.searchKey,
-    p.barcodeKeys,
-  ];
-}
+import { readScaleLabel, readScan, type Scan } from '../barcode/index.ts';
+import { MATCH, matcherFor, queryTerms, sieveFor, type PairBits } from '../search/index.ts';
+import { fromRow, toRow, type IndexedRow, type ShelfProduct } from './shelf-row.ts';
 
 const withoutLeadingZeros = (code: string) => code.replace(/^0+/, '');
 
+const apartFromStock = (product: ShelfProduct) => JSON.stringify({ ...product, stock: 0 });
+
+/** Positions by key. An entry stays when its product loses the key, so readers check the product. */
+class Postings {
+  // Nearly every key has one holder, and 100,000 lists of one would slow the start.
+  private readonly holders = new Map<string, number | number[]>();
+
+  of(key: string): number[] {
+    return [this.holders.get(key) ?? []].flat();
+  }
+
+  add(key: string, position: number): void {
+    const known = this.holders.get(key);
+    if (known === undefined) this.holders.set(key, position);
+    else if (typeof known === 'number') this.holders.set(key, [known, position]);
+    else known.push(position);
+  }
+}
+
 /** A branch's catalog in memory, for search and scanning with no server. */
 export class Shelf {
+  /** Rises when anything but stock changes. A sale leaves it, so a grid need not be rebuilt after one. */
+  edition = 0;
+
   private readonly list: ShelfProduct[] = [];
+  private readonly bits: number[] = [];
   private readonly positions = new Map<string, number>();
-  private readonly byBarcode = new Map<string, number[]>();
+  private readonly byBarcode = new Postings();
+  private readonly byArticle = new Postings();
 
   get products(): readonly ShelfProduct[] {
     return this.list;
@@ -77,34 +43,33 @@ export class Shelf {
   }
 
   rows(): IndexedRow[] {
-    return this.list.map(toRow);
+    return this.list.map((product, at) => toRow(product, this.bits.slice(at * 4, at * 4 + 4) as PairBits));
   }
 
-  /** A changed product keeps its position, so a grid in this order does not move. */
+  /** A changed product keeps its position. */
   put(row: IndexedRow): void {
     const product = fromRow(row);
     const position = this.positions.get(product.id) ?? this.list.length;
-    this.positions.set(product.id, position);
+    const before = this.list[position];
     this.list[position] = product;
-    for (const key of product.barcodeKeys) {
-      const holders = this.byBarcode.get(key);
-      if (!holders) this.byBarcode.set(key, [position]);
-      else if (!holders.includes(position)) holders.push(position);
-    }
+    if (before && apartFromStock(before) === apartFromStock(product)) return;
+
+    this.edition += 1;
+    this.positions.set(product.id, position);
+    for (let word = 0; word < 4; word++) this.bits[position * 4 + word] = row[12 + word] as number;
+    for (const key of product.barcodeKeys) this.byBarcode.add(key, position);
+    if (product.article !== '') this.byArticle.add(product.article.toLowerCase(), position);
   }
 
-  private holding(key: string): ShelfProduct[] {
-    // Entries for a barcode that was since removed stay in the map and are dropped here.
-    return (this.byBarcode.get(key) ?? [])
-      .map((position) => this.list[position])
-      .filter(
-        (product): product is ShelfProduct => !!product && !product.archived && product.barcodeKeys.includes(key),
-      );
+  private at(positions: number[]): ShelfProduct[] {
+    return positions.flatMap((position) => this.list[position] ?? []);
   }
 
   /** By exact text, then GTIN, then as a scale label. More than one product means the cashier must choose. */
   lookUp(scan: Scan, scalePrefix: string | null): { products: ShelfProduct[]; grams?: number } {
-    const holders = [...new Set([scan.text, ...scan.gtins].flatMap((key) => this.holding(key)))];
+    const holding = (key: string) =>
+      this.at(this.byBarcode.of(key)).filter(({ archived, barcodeKeys }) => !archived && barcodeKeys.includes(key));
+    const holders = [...new Set([scan.text, ...scan.gtins].flatMap(holding))];
     const exact = holders.filter((product) => product.barcodes.includes(scan.text));
     if (holders.length > 0) return { products: exact.length > 0 ? exact : holders };
 
@@ -120,21 +85,38 @@ export class Shelf {
   }
 
   /** An exact barcode or article first, then names that start with the query, then word starts, then the rest. */
-  search(query: string, { archived = false } = {}): ShelfProduct[] {
+  search(query: string, { archived = false, limit = Infinity } = {}): ShelfProduct[] {
     const scan = readScan(query);
     if (!scan || queryTerms(query).length === 0) return [];
-    const scanned = archived ? [] : this.lookUp(scan, null).products;
     const article = scan.text.toLowerCase();
-    const match = matcherFor(query);
+    const exact = [
+      ...this.lookUp(scan, null).products,
+      ...this.at(this.byArticle.of(article)).filter((product) => product.article.toLowerCase() === article),
+    ];
+    const found = [
+      ...exact.filter((product) => product.archived === archived),
+      ...this.matching(query, archived, limit),
+    ];
+    return [...new Set(found)].slice(0, limit);
+  }
 
-    const exact = [...scanned];
-    const ranks: [ShelfProduct[], ShelfProduct[], ShelfProduct[]] = [[], [], []];
-    for (const product of this.list) {
-      const rank = match(product.searchKey);
-      if (rank === MATCH.none || product.archived !== archived || scanned.includes(product)) continue;
-      const isArticle = product.article.length === article.length && product.article.toLowerCase() === article;
-      (isArticle ? exact : ranks[rank]).push(product);
+  /** Once `limit` matches of some rank or better are known, only better ranks are looked for. */
+  private matching(query: string, archived: boolean, limit: number): ShelfProduct[] {
+    const match = matcherFor(query);
+    const ranks: ShelfProduct[][] = [[], [], []];
+    let position = 0;
+    for (let worst: number = MATCH.inside; worst >= MATCH.leading; worst--) {
+      const next = sieveFor(query, worst);
+      for (let known = ranks.slice(0, worst + 1).flat().length; known < limit; position++) {
+        position = next(this.bits, position);
+        const product = this.list[position];
+        if (!product) return ranks.flat();
+        const rank = match(product.searchKey);
+        if (rank > worst || product.archived !== archived) continue;
+        ranks[rank]?.push(product);
+        known += 1;
+      }
     }
-    return exact.concat(...ranks);
+    return ranks.flat();
   }
 }

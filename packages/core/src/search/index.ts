@@ -1,2 +1,3 @@
 export * from './fold.ts';
 export * from './match.ts';
+export * from './sieve.ts';

@@ -89,6 +89,19 @@ export const useShelf = () =>
     })),
   );
 
+/** As `useShelf`, but deaf to stock, which changes with every sale. */
+export const useShelfEdition = () =>
+  useTill(
+    useShallow(({ books: { catalog } }: Engine) => {
+      const shelf = catalog?.shelf ?? NO_SHELF;
+      return { shelf, edition: shelf.edition, isLoading: catalog?.isLoading ?? true };
+    }),
+  );
+
+/** The stock as it will be once the queue is sent. */
+export const useStock = (id: string) =>
+  useTill(({ books, view }) => view.stockOf({ id, stock: books.catalog?.shelf.get(id)?.stock ?? 0 }));
+
 export const useSyncStatus = () =>
   useTill(
     useShallow(({ books: { outbox, place }, courier }: Engine) => ({

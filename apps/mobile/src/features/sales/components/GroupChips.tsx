@@ -1,8 +1,9 @@
-import { memo } from 'react';
+import { groupName, groupTree, parentOf } from '@crm/core/catalog';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui';
-import { groupName, parentOf, useSubgroups } from '../hooks/useGrid';
+import { useShelfEdition } from '@/services/till';
 
 const MOST_CHIPS = 100;
 
@@ -15,9 +16,10 @@ export const GroupChips = memo(function GroupChips({
   onChange: (group: string) => void;
 }) {
   const { t } = useTranslation();
-  const subgroupsOf = useSubgroups();
-  const level = subgroupsOf(group).length > 0 ? group : parentOf(group);
-  const groups = subgroupsOf(level).slice(0, MOST_CHIPS);
+  const { shelf, edition } = useShelfEdition();
+  const tree = useMemo(() => (edition ? groupTree(shelf) : undefined), [shelf, edition]);
+  const level = tree?.has(group) ? group : parentOf(group);
+  const groups = tree?.get(level)?.slice(0, MOST_CHIPS) ?? [];
   if (groups.length === 0 && group === '') return null;
 
   return (

@@ -4,19 +4,20 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { Icon, Tap, Text } from '@/components/ui';
 import type { Format } from '@/hooks';
+import { useStock } from '@/services/till';
 import type { Register } from '../cart/register';
 
 interface ProductTileProps {
   product: ShelfProduct;
-  stock: number;
   /** Passed in, not looked up: a screenful of tiles is redrawn on every keystroke. */
   register: Register;
   format: Format;
   onPress: (product: ShelfProduct) => void;
 }
 
-export const ProductTile = memo(function ProductTile({ product, stock, register, format, onPress }: ProductTileProps) {
+export const ProductTile = memo(function ProductTile({ product, register, format, onPress }: ProductTileProps) {
   const { id, name, unit, price, pinned } = product;
+  const stock = useStock(id);
   const inCart = useStore(register.store, ({ lines }) => lines.find((line) => line.productId === id)?.qty);
   return (
     <Tap

@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, IconButton, IconTile, Notice, Row, Sheet } from '@/components/ui';
 import { useFormat } from '@/hooks';
-import { useShelf } from '@/services/till';
+import { useShelfEdition } from '@/services/till';
 import type { Ringing } from '../hooks/useRinging';
 import { QuantitySheet } from './QuantitySheet';
 import { QuickAddSheet, useMayAddProducts } from './QuickAddSheet';
 
 function UnknownCode({ code, ringing }: { code: string; ringing: Ringing }) {
   const { t } = useTranslation();
-  const { isLoading } = useShelf();
+  const { isLoading } = useShelfEdition();
   // Until the catalog has arrived, the code may well be in it.
   const mayAdd = useMayAddProducts() && !isLoading;
   return (

@@ -1,7 +1,7 @@
 import { barcodeToStore, type Scan } from '@crm/core/barcode';
 import type { ShelfProduct } from '@crm/core/catalog';
 import { useCallback, useMemo, useState } from 'react';
-import { useBranch, useShelf } from '@/services/till';
+import { useBranch, useShelfEdition } from '@/services/till';
 import { signal } from '../feedback';
 import { useRegister } from './useRegister';
 
@@ -14,7 +14,7 @@ export type Prompt =
 /** Takes a tapped or scanned item to the cart, for the Sales screen and the scanner alike. */
 export function useRinging() {
   const register = useRegister();
-  const { shelf } = useShelf();
+  const { shelf } = useShelfEdition();
   const scalePrefix = useBranch()?.scalePrefix ?? null;
   const [prompt, setPrompt] = useState<Prompt>();
   const [unknownCode, setUnknownCode] = useState<string>();

@@ -2,7 +2,6 @@ import type { Shift } from '@crm/core/shifts';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Screen } from '@/components/layout';
-import { Skeleton } from '@/components/ui';
 import { ShiftGate } from '@/features/shifts';
 import { useIsWide } from '@/hooks';
 import { useWorkingShift } from '@/services/till';
@@ -13,21 +12,13 @@ import { PayBar } from '../components/PayBar';
 import { ProductPicker } from '../components/ProductPicker';
 import { RingingPrompts } from '../components/RingingPrompts';
 import { CART_WIDTH } from '../constants/layout';
-import { useBestSellers } from '../hooks/useBestSellers';
 import { useRinging } from '../hooks/useRinging';
 
 function Goods({ shift }: { shift: Shift }) {
-  const bestSellers = useBestSellers(shift);
   const ringing = useRinging();
   return (
     <View className="flex-1">
-      {bestSellers ? (
-        <ProductPicker bestSellers={bestSellers} ringing={ringing} />
-      ) : (
-        <View className="flex-1 overflow-hidden p-3">
-          <Skeleton />
-        </View>
-      )}
+      <ProductPicker shift={shift} ringing={ringing} />
       <RingingPrompts ringing={ringing} />
       <KeyboardScanner onScan={ringing.ringScan} />
     </View>
