@@ -27,6 +27,7 @@ test('acceptance 8: a task goes to review only when its checklist is done', asyn
   await expect(text(page, 'Tick every checklist item first.')).toBeVisible();
 
   await page.getByRole('checkbox', { name: 'Bread' }).click();
+  await expect(text(page, 'Tick every checklist item first.')).toBeHidden();
   await button(page, 'Send for review').click();
   await expect(choice(page, /^Review\s1$/)).toBeChecked();
   await expect(text(page, 'Restock the shelves')).toBeVisible();
@@ -85,7 +86,7 @@ test('acceptance 9: a fine of 20 and KPI of 100 make a net of 80.00', async ({ p
   for (const shown of ['80.00', 'Tidy shelves', 'Late']) await expect(text(phone, shown)).toBeVisible();
   await expect(button(phone, 'Fine or advance')).toBeHidden();
 
-  await button(page, /^Late/).click();
+  await button(page, /^Late Fine/).click();
   await save(page, { Reason: 'She was on time' }, 'Void');
   await expect(text(page, 'Voided')).toBeVisible();
   await expect(text(page, '100.00')).toBeVisible();
@@ -105,7 +106,7 @@ test('analytics class the products, open a cell, rank by profit and ask for more
 
   await signIn(page, server.admin);
   await openFromMenu(page, 'Analytics');
-  await expect(text(page, 'Share 80.00% · running 80.00%')).toBeVisible();
+  await expect(text(page, 'Share 80.00% Running 80.00%')).toBeVisible();
   await choice(page, 'Matrix').click();
   await button(page, 'CZ, products: 1').click();
   await expect(text(page, 'Soap')).toBeVisible();
@@ -170,6 +171,13 @@ test('a long room opens at its newest message and loads older ones on scroll', a
   await expect(text(page, 'Line 111')).toBeInViewport();
 
   await text(page, 'Line 110').hover();
+  const olderPage = page.waitForResponse(/messages\?.*cursor=/);
+  await page.mouse.wheel(0, -10_000);
+  await olderPage;
+  // The older page is drawn above without moving what the user was reading.
+  await expect(text(page, 'Line 60')).toBeAttached();
+  await expect(text(page, 'Line 62')).toBeInViewport();
+
   await expect(async () => {
     await page.mouse.wheel(0, -3000);
     await expect(text(page, 'Line 1')).toBeInViewport({ timeout: 300 });

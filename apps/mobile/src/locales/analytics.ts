@@ -27,9 +27,9 @@ export const texts = {
     'A eng koʻp tushum beradi, X eng barqaror sotiladi. Mahsulotlarni koʻrish uchun katakni bosing.',
   ],
   shares: [
-    'Share {{share}} · running {{running}}',
-    'Доля {{share}} · итог {{running}}',
-    'Ulush {{share}} · jami {{running}}',
+    'Share {{share}}\nRunning {{running}}',
+    'Доля {{share}}\nИтог {{running}}',
+    'Ulush {{share}}\nJami {{running}}',
   ],
   sold: [
     'Sold {{qty}} · weeks: {{weeks}}',

@@ -12,9 +12,9 @@ export const texts = {
   bonuses: ['Bonuses', 'Бонусы', 'Bonuslar'],
   fines: ['Fines', 'Штрафы', 'Jarimalar'],
   advances: ['Advances', 'Авансы', 'Avanslar'],
-  lines: ['All lines', 'Все строки', 'Barcha qatorlar'],
+  lines: ['All lines', 'Всё', 'Hammasi'],
   byDay: ['KPI by day', 'KPI по дням', 'Kunlik KPI'],
-  byElement: ['KPI by element', 'KPI по показателям', 'Koʻrsatkichlar'],
+  byElement: ['KPI by element', 'Показатели', 'Koʻrsatkichlar'],
   ofTarget: ['{{value}} of {{target}}', '{{value}} из {{target}}', '{{target}} dan {{value}}'],
   days: ['Days: {{days}}', 'Дней: {{days}}', '{{days}} kun'],
   nothing: [

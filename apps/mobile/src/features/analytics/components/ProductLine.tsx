@@ -54,15 +54,17 @@ export function ProductLine({ product, view, place }: { product: ProductFigures;
         </Text>
       </View>
       <View className="flex-1 gap-0.5">
-        <View className="flex-row gap-2">
-          <Text variant="strong" numberOfLines={2} className="flex-1">
-            {product.name}
+        <Text variant="strong" numberOfLines={2}>
+          {product.name}
+        </Text>
+        <View className="flex-row items-center gap-2">
+          <Text variant="caption" className="flex-1">
+            {detail}
           </Text>
           <Text variant="title" className="tabular-nums">
             {figure}
           </Text>
         </View>
-        <Text variant="caption">{detail}</Text>
       </View>
     </View>
   );

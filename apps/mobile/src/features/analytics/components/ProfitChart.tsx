@@ -2,7 +2,7 @@ import type { ProductFigures } from '@crm/core/analytics';
 import { useTranslation } from 'react-i18next';
 import { BarChart, Card, ChipChoice, Text } from '@/components/ui';
 
-const SIZES = [5, 10, 20, 50];
+const SIZES = [5, 10, 20];
 
 interface ProfitChartProps {
   products: ProductFigures[];

@@ -5,7 +5,7 @@ import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { Button, PrivateImage, Sheet, Tap, Text, toneFor } from '@/components/ui';
+import { Button, PrivateImage, Sheet, Tap, Text } from '@/components/ui';
 import { useFormat } from '@/hooks';
 import { errorText } from '@/services/i18n';
 import { useColors } from '@/theme';
@@ -57,7 +57,7 @@ export function MessageBubble({
   return (
     <Bubble isOwn={isOwn} fill={isOwn ? 'bg-primary' : 'bg-card'}>
       {withName && !isOwn && (
-        <Text variant="label" ink={toneFor(senderName)} numberOfLines={1}>
+        <Text variant="label" ink="blue" numberOfLines={1}>
           {senderName}
         </Text>
       )}
