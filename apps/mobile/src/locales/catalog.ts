@@ -1,3 +1,198 @@
-import type { Texts } from './types';
+import type { catalogErrors, importErrors } from '@crm/core/catalog';
+import type { ErrorTexts, Texts } from './types';
 
-export const texts = {} satisfies Texts;
+export const texts = {
+  title: ['Catalog', 'Каталог', 'Katalog'],
+  onSale: ['On sale', 'В продаже', 'Sotuvda'],
+  outOfStock: ['Out of stock', 'Закончились', 'Tugagan'],
+  archived: ['Archived', 'В архиве', 'Arxivda'],
+  empty: [
+    'No products yet. Add one, or import a file.',
+    'Товаров пока нет. Добавьте товар или импортируйте файл.',
+    'Hali mahsulot yoʻq. Mahsulot qoʻshing yoki fayldan import qiling.',
+  ],
+  noneHere: ['No such products.', 'Таких товаров нет.', 'Bunday mahsulotlar yoʻq.'],
+  noBranch: ['A catalog belongs to a branch.', 'Каталог ведётся в филиале.', 'Katalog filialda yuritiladi.'],
+  createBranch: ['Create your first branch', 'Создайте первый филиал', 'Birinchi filialni yarating'],
+  pieceCount: ['{{value}} pcs', '{{value}} шт', '{{value}} dona'],
+
+  product: ['Product', 'Товар', 'Mahsulot'],
+  newProduct: ['New product', 'Новый товар', 'Yangi mahsulot'],
+  editProduct: ['Edit product', 'Изменить товар', 'Mahsulotni tahrirlash'],
+  saveAndNext: ['Save and add another', 'Сохранить и добавить ещё', 'Saqlab, yana qoʻshish'],
+  sold: ['Sold', 'Продаётся', 'Sotilishi'],
+  byPiece: ['By the piece', 'Поштучно', 'Donalab'],
+  byWeight: ['By weight', 'На вес', 'Tortib'],
+  unit: ['Unit', 'Единица', 'Birlik'],
+  pricePerKg: ['Price per kg', 'Цена за кг', '1 kg narxi'],
+  cost: ['Cost', 'Себестоимость', 'Tannarx'],
+  unknown: ['Unknown', 'Не указана', 'Nomaʼlum'],
+  article: ['Article', 'Артикул', 'Artikul'],
+  scaleCodeHint: [
+    "For scale labels, enter the item's code on the scale.",
+    'Для весовых этикеток укажите код товара в весах.',
+    'Tarozi yorliqlari uchun mahsulotning tarozidagi kodini kiriting.',
+  ],
+  nthBarcode: ['Barcode {{number}}', 'Штрихкод {{number}}', '{{number}}-shtrix-kod'],
+  addBarcode: ['Add barcode', 'Ещё штрихкод', 'Yana shtrix-kod'],
+  group: ['Group', 'Группа', 'Guruh'],
+  variant: ['Variant', 'Вариант', 'Variant'],
+  pinned: ['Pinned', 'Закреплён', 'Qadalgan'],
+  pinnedHint: ['Comes first at the till', 'Первым на кассе', 'Kassada birinchi turadi'],
+  archiveTitle: ['Archive "{{name}}"?', 'Убрать «{{name}}» в архив?', '«{{name}}» arxivlansinmi?'],
+  archiveHint: [
+    'It leaves the till. Its sales stay, and you can restore it.',
+    'Товар исчезнет с кассы. Продажи сохранятся, товар можно восстановить.',
+    'Mahsulot kassadan olinadi. Sotuvlari saqlanadi, uni qayta tiklash mumkin.',
+  ],
+
+  stock: ['Stock', 'Остаток', 'Qoldiq'],
+  stockKg: ['Stock, kg', 'Остаток, кг', 'Qoldiq, kg'],
+  stockNow: ['Stock now', 'Остаток сейчас', 'Hozirgi qoldiq'],
+  inKg: ['{{label}}, kg', '{{label}}, кг', '{{label}}, kg'],
+  receive: ['Receive stock', 'Приход', 'Kirim qilish'],
+  adjust: ['Adjust stock', 'Корректировка', 'Tuzatish'],
+  quantityReceived: ['Quantity received', 'Поступило', 'Kelgan miqdor'],
+  quantityCounted: ['Quantity counted', 'Фактический остаток', 'Haqiqiy qoldiq'],
+  delivery: ['Delivery', 'Поставка', 'Yuk keldi'],
+  recounted: ['Recount', 'Пересчёт', 'Qayta sanash'],
+  damaged: ['Damaged', 'Брак', 'Yaroqsiz'],
+  expired: ['Expired', 'Истёк срок', 'Muddati oʻtgan'],
+  history: ['Stock history', 'История остатка', 'Qoldiq tarixi'],
+  noHistory: [
+    'Receipts and adjustments will appear here.',
+    'Здесь появятся приходы и корректировки.',
+    'Kirim va tuzatishlar shu yerda koʻrinadi.',
+  ],
+  setByImport: ['Set by an import', 'Из импорта', 'Importdan'],
+  setByEdit: ['Edited with the product', 'Изменён вместе с товаром', 'Mahsulot bilan birga oʻzgartirilgan'],
+
+  import: ['Import', 'Импорт', 'Import'],
+  importHint: [
+    'Choose a price list or an export from another program. It needs names and prices; other columns are recognised.',
+    'Выберите прайс-лист или выгрузку из другой программы. Нужны названия и цены; остальные столбцы определятся сами.',
+    'Narxlar roʻyxatini yoki boshqa dasturdan olingan faylni tanlang. Nom va narx kerak; qolgan ustunlar oʻzi aniqlanadi.',
+  ],
+  importLimits: [
+    'CSV, XLSX or XLS, up to 20 MB. You see a preview before anything is saved.',
+    'CSV, XLSX или XLS до 20 МБ. Перед сохранением вы увидите, что получится.',
+    'CSV, XLSX yoki XLS, 20 MB gacha. Saqlashdan oldin natijani koʻrasiz.',
+  ],
+  chooseFile: ['Choose a file', 'Выбрать файл', 'Fayl tanlash'],
+  intoBranch: ['Into {{name}}', 'Филиал: {{name}}', 'Filial: {{name}}'],
+  products: ['Preview', 'Образец', 'Namuna'],
+  columns: ['Columns', 'Столбцы', 'Ustunlar'],
+  errors: ['Errors', 'Ошибки', 'Xatolar'],
+  created: ['New', 'Новые', 'Yangi'],
+  changed: ['Changed', 'Изменены', 'Oʻzgargan'],
+  unchanged: ['Same', 'Прежние', 'Avvalgi'],
+  noErrors: ['No row has an error.', 'Строк с ошибками нет.', 'Xatoli qator yoʻq.'],
+  row: ['Row {{row}}', 'Строка {{row}}', '{{row}}-qator'],
+  chooseColumn: ['Choose a column', 'Выберите столбец', 'Ustunni tanlang'],
+  notImported: ['Not imported', 'Не импортируется', 'Import qilinmaydi'],
+  sheet: ['Sheet', 'Лист', 'Varaq'],
+  headerRow: ['Headings', 'Заголовки', 'Sarlavhalar'],
+  noHeadings: ['The file has none', 'В файле их нет', 'Faylda yoʻq'],
+  numberStyle: [
+    'How does this file write numbers?',
+    'Как в этом файле записаны числа?',
+    'Bu faylda sonlar qanday yozilgan?',
+  ],
+  setStock: [
+    'Set stock of existing products',
+    'Заменить остатки имеющихся товаров',
+    'Mavjud mahsulotlar qoldigʻini almashtirish',
+  ],
+  sending: ['Sending the file', 'Отправка файла', 'Fayl yuborilmoqda'],
+  reading: ['Reading the file', 'Чтение файла', 'Fayl oʻqilmoqda'],
+  savedRows: ['Saved {{done}} of {{total}}', 'Сохранено {{done}} из {{total}}', 'Saqlandi: {{done}} / {{total}}'],
+  imported: ['Imported.', 'Импорт завершён.', 'Import tugadi.'],
+  importedPart: [
+    'Imported, except the rows below. Fix them and import the file again.',
+    'Импортировано всё, кроме строк ниже. Исправьте их и импортируйте файл ещё раз.',
+    'Quyidagi qatorlardan boshqasi import qilindi. Ularni tuzatib, faylni qayta import qiling.',
+  ],
+
+  export: ['Export', 'Экспорт', 'Eksport'],
+  xlsxHint: [
+    'For Excel. Edit it and import it again to change many products at once.',
+    'Для Excel. Измените файл и импортируйте снова, чтобы обновить сразу много товаров.',
+    'Excel uchun. Koʻp mahsulotni birdaniga oʻzgartirish uchun faylni tahrirlab, qayta import qiling.',
+  ],
+  csvHint: [
+    'For other programs. Excel damages the barcodes of a CSV file that it saves.',
+    'Для других программ. Excel портит штрихкоды, когда сохраняет CSV.',
+    'Boshqa dasturlar uchun. Excel CSV faylni saqlaganda shtrix-kodlarni buzadi.',
+  ],
+
+  copy: ['Copy', 'Копировать', 'Nusxalash'],
+  copyTitle: ['Copy to another branch', 'Копировать в другой филиал', 'Boshqa filialga nusxalash'],
+  copyHint: [
+    'The products on sale in {{name}} are copied, without their stock.',
+    'Товары в продаже из филиала «{{name}}» будут скопированы без остатков.',
+    '«{{name}}» filialida sotuvdagi mahsulotlar qoldiqsiz nusxalanadi.',
+  ],
+  toBranch: ['To branch', 'В филиал', 'Qaysi filialga'],
+  overwrite: ['Overwrite existing products', 'Обновить имеющиеся товары', 'Mavjud mahsulotlarni yangilash'],
+  overwriteHint: [
+    'Their names, prices and costs too',
+    'Включая названия, цены и себестоимость',
+    'Nomi, narxi va tannarxi ham',
+  ],
+  noOtherBranch: ['There is no other branch yet.', 'Других филиалов пока нет.', 'Hali boshqa filial yoʻq.'],
+  sharedBarcode: [
+    'another product has its barcode.',
+    'его штрихкод есть у другого товара.',
+    'shtrix-kodi boshqa mahsulotda bor.',
+  ],
+} satisfies Texts;
+
+export const errors: ErrorTexts<typeof catalogErrors & typeof importErrors> = {
+  barcode_taken: [
+    'Штрихкод {{barcode}} уже есть у товара «{{name}}».',
+    '{{barcode}} shtrix-kodi «{{name}}» mahsulotiga tegishli.',
+  ],
+  unit_fixed: [
+    'Штучный товар нельзя сделать весовым, и наоборот. Уберите его в архив и создайте новый.',
+    'Donali mahsulotni tortiladiganga va aksincha oʻzgartirib boʻlmaydi. Uni arxivlab, yangisini yarating.',
+  ],
+  product_unknown: ['Товара из этой продажи нет в каталоге филиала.', 'Bu sotuvdagi mahsulot filial katalogida yoʻq.'],
+  file_unreadable: [
+    'Это не файл CSV, XLSX или XLS, либо он повреждён или защищён паролем.',
+    'Bu CSV, XLSX yoki XLS fayl emas, yoki u buzilgan yoxud parol bilan yopilgan.',
+  ],
+  file_empty: ['В файле нет строк с товарами.', 'Faylda mahsulot qatorlari yoʻq.'],
+  file_too_long: [
+    'В файле больше 200 000 строк. Разделите его на части.',
+    'Faylda 200 000 dan ortiq qator bor. Uni qismlarga boʻling.',
+  ],
+  name_column_missing: ['Не найден столбец с названиями. Выберите его.', 'Nomlar ustuni topilmadi. Uni tanlang.'],
+  price_column_missing: [
+    'Неясно, в каком столбце розничная цена. Выберите его.',
+    'Chakana narx qaysi ustunda ekani noaniq. Uni tanlang.',
+  ],
+  mapping_unknown: ['В файле нет столбца или листа «{{name}}».', 'Faylda «{{name}}» ustuni yoki varagʻi yoʻq.'],
+  no_row_readable: ['Не удалось прочитать ни одной строки.', 'Birorta ham qatorni oʻqib boʻlmadi.'],
+  row_name_missing: ['Нет названия.', 'Nomi yoʻq.'],
+  row_price_missing: ['Нет цены.', 'Narxi yoʻq.'],
+  row_text_invalid: [
+    'Значение «{{text}}» слишком длинное или недопустимое.',
+    '«{{text}}» qiymati juda uzun yoki yaroqsiz.',
+  ],
+  row_garbled: [
+    'Часть букв не читается. Сохраните файл как XLSX или «CSV UTF-8».',
+    'Baʼzi harflar oʻqilmayapti. Faylni XLSX yoki «CSV UTF-8» sifatida saqlang.',
+  ],
+  row_too_wide: [
+    'В строке больше ячеек, чем заголовков. Значение с разделителем возьмите в кавычки.',
+    'Qatorda kataklar sarlavhalardan koʻp. Ajratgichli qiymatni qoʻshtirnoqqa oling.',
+  ],
+  row_repeats: [
+    'Этот штрихкод или этот же товар уже есть в строке {{row}}.',
+    'Bu shtrix-kod yoki aynan shu mahsulot {{row}}-qatorda bor.',
+  ],
+  barcode_damaged: [
+    'Таблица испортила штрихкод «{{text}}». Задайте столбцу текстовый формат и введите код заново.',
+    'Jadval «{{text}}» shtrix-kodini buzgan. Ustunga matn formatini bering va kodni qayta kiriting.',
+  ],
+};

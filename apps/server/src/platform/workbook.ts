@@ -1,8 +1,6 @@
 import type { Money } from '@crm/core/money';
 import { utils, write, type CellObject } from '@e965/xlsx';
 
-export const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-
 /** A string is always stored as text, so "=1+1" is no formula and "007" keeps its zeros. */
 export type Cell = string | number | null | { money: Money | null };
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { inBranch } from '../branches/index.ts';
-import { byId, defineErrors, endpoint, id, queryFlag } from '../contract/index.ts';
+import { byId, defineErrors, endpoint, id, queryFlag, XLSX_TYPE } from '../contract/index.ts';
 import { languages } from '../money/index.ts';
 import { product } from './contract.ts';
 
@@ -81,6 +81,7 @@ export const importErrors = defineErrors({
   row_name_missing: [400, 'The name is missing.'],
   row_price_missing: [400, 'The price is missing.'],
   row_text_invalid: [400, '"{{text}}" is too long, or is not a value that a product can hold.'],
+  row_garbled: [400, 'Some letters cannot be read. Save the file as XLSX or as "CSV UTF-8".'],
   row_too_wide: [400, 'The row has more cells than the headings. Put a value that holds the separator in quotes.'],
   row_repeats: [400, 'Row {{row}} already has this barcode or is this same product.'],
   barcode_damaged: [400, 'A spreadsheet has damaged the barcode "{{text}}". Format the column as text and retype it.'],
@@ -92,6 +93,7 @@ const importQuery = inBranch.extend({
 
 export const exportFormats = ['xlsx', 'csv'] as const;
 export type ExportFormat = (typeof exportFormats)[number];
+export const exportTypes: Record<ExportFormat, string> = { xlsx: XLSX_TYPE, csv: 'text/csv' };
 
 export const transferApi = {
   import: endpoint({

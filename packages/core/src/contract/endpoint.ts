@@ -33,3 +33,5 @@ export function fillPath(path: string, params: unknown): string {
   const values = (params ?? {}) as Record<string, string | number | undefined>;
   return path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(values[name] ?? ''));
 }
+
+export const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';

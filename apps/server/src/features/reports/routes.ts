@@ -1,9 +1,9 @@
+import { XLSX_TYPE } from '@crm/core/contract';
 import { reportsApi, reviewApi } from '@crm/core/reports';
 import type { Feature } from '../../platform/context.ts';
 import { sendDownload } from '../../platform/files.ts';
 import { runJob } from '../../platform/jobs.ts';
 import { route } from '../../platform/route.ts';
-import { XLSX_TYPE } from '../../platform/workbook.ts';
 import { readBranch } from '../branches/index.ts';
 import { visibleShift } from '../shifts/index.ts';
 import type exportJob from './export.job.ts';

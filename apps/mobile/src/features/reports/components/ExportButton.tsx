@@ -1,3 +1,4 @@
+import { XLSX_TYPE } from '@crm/core/contract';
 import { reviewApi } from '@crm/core/reports';
 import type { ShiftFilter } from '@crm/core/shifts';
 import { useState } from 'react';
@@ -8,8 +9,6 @@ import { useAction, useFormat } from '@/hooks';
 import { apiBytes } from '@/services/api';
 import { shareFile } from '@/services/documents';
 import { useBranchOptions } from './ShiftFilters';
-
-const XLSX_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 function ExportSheet({
   filter: { from, to, branchId: filtered },

@@ -1,6 +1,6 @@
 import { hasValidCheckDigit } from '@crm/core/barcode';
 import { importErrors } from '@crm/core/catalog';
-import { textOf, type Cell } from './table.ts';
+import { LONGEST_CELL, textOf, type Cell } from './table.ts';
 
 const SCIENTIFIC = /\d[eе]\+\d|^\d[.,]\d+[eе]\d+$/i;
 const NOTHING = /^(?:[-–—]+|0|n\/a|null|нет|yo['ʻ‘]?q)$/i;
@@ -19,6 +19,7 @@ function readCode(text: string): string {
 export function readBarcodes(cell: Cell | undefined): string[] {
   const text = textOf(cell);
   if (text === '' || NOTHING.test(text)) return [];
+  if (text.length > LONGEST_CELL) throw importErrors.row_text_invalid({ text: `${text.slice(0, 40)}…` });
   if (text.startsWith("'") && !SCIENTIFIC.test(text)) {
     return text.slice(1).split('\n').map(textOf).filter(Boolean);
   }

@@ -3,7 +3,7 @@ import iconv from 'iconv-lite';
 import { detect } from 'jschardet';
 import Papa from 'papaparse';
 import { fieldsNamedIn } from './headings.ts';
-import { isFilled, MAX_LINES, TITLE_LINES, type Line, type Sheet } from './table.ts';
+import { clip, isFilled, MAX_LINES, TITLE_LINES, type Line, type Sheet } from './table.ts';
 
 const SEPARATORS = [';', '\t', '|', ','];
 const SAMPLE_LENGTH = 64_000;
@@ -44,7 +44,7 @@ export function readCsv(bytes: Buffer): Sheet {
   let row = 0;
   function add(cells: string[]) {
     if (++row > LAST_ROW || lines.length > MAX_LINES) throw importErrors.file_too_long();
-    if (cells.some(isFilled)) lines.push({ row, cells: cells.slice(0, IMPORT_LIMITS.columns).map(unguard) });
+    if (cells.some(isFilled)) lines.push({ row, cells: cells.slice(0, IMPORT_LIMITS.columns).map(clip).map(unguard) });
   }
 
   const config = { delimiter, newline: '\n', fastMode: false } as const;
@@ -58,7 +58,7 @@ export function readCsv(bytes: Buffer): Sheet {
     },
   });
   // An unescaped quote, as in «"Lazzat" tea», would swallow the rows below. From there on a line is a row.
-  for (const [line] of text.slice(readUpTo).matchAll(/^.*$/gm)) {
+  for (const [, line = ''] of text.slice(readUpTo).matchAll(/([^\n]*)(?:\n|$)/g)) {
     const parsed = line.includes('"') ? Papa.parse<string[]>(line, config) : undefined;
     add((parsed?.errors.length === 0 && parsed.data[0]) || line.split(delimiter));
   }

@@ -3,6 +3,7 @@ import type { Table } from './layout.ts';
 import { isFilled, textOf, type Line } from './table.ts';
 
 const TOTAL = /^(?:(?:grand |sub)?total|итого|всего|jami|жами)\s*:?$/i;
+const DEEPEST_GROUP = 10;
 const indentOf = (text: string) => text.length - text.trimStart().length;
 
 /** The lines that stand for products, each with the group row that it is listed under. Totals and repeated headings are left out. */
@@ -39,7 +40,7 @@ export function outlineOf({ lines, columns, header }: Table): { line: Line; head
   content.forEach((line, index) => {
     const label = labels[index];
     if (isGrouped && label !== undefined && index < lastProduct) {
-      open = [...open.filter((outer) => indentOf(outer) < indentOf(label)), label];
+      open = [...open.filter((outer) => indentOf(outer) < indentOf(label)).slice(0, DEEPEST_GROUP), label];
     } else if (filledIn(line).length > 0) {
       products.push({ line, path: open });
     }

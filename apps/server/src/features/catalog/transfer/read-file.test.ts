@@ -63,6 +63,15 @@ describe('text files', () => {
     ]);
   });
 
+  test('a cell of megabytes is one error', async () => {
+    const { errors } = await read(`name,price,barcode\nTea,1,${'1'.repeat(8_000_000)}`);
+    expect(errors).toEqual(['2 row_text_invalid']);
+  });
+
+  test('letters lost to a wrong encoding are reported, not stored', async () => {
+    expect((await read('name;price\nЧай зелёный;1\nЧ\ufffd\ufffd;2')).errors).toEqual(['3 row_garbled']);
+  });
+
   test('an unescaped quote swallows no rows', async () => {
     const { rows } = await read('name;price\nMilk;1\n"Lazzat" tea;2\nPipe 2";3\n"Rice; long";4');
     expect(rows.map(({ row, name }) => `${row} ${name}`)).toEqual([

@@ -1,10 +1,9 @@
-import { claimedKeys, importMapping, transferApi, type ImportMapping } from '@crm/core/catalog';
+import { claimedKeys, exportTypes, importMapping, transferApi, type ImportMapping } from '@crm/core/catalog';
 import { commonErrors, Refusal } from '@crm/core/contract';
 import { setImmediate } from 'node:timers/promises';
 import { readUpload, sendDownload } from '../../../platform/files.ts';
 import { runJob } from '../../../platform/jobs.ts';
 import { parseInput, route, type Call } from '../../../platform/route.ts';
-import { XLSX_TYPE } from '../../../platform/workbook.ts';
 import { readBranch } from '../../branches/index.ts';
 import { productsOnSale, toProduct } from '../store.ts';
 import { toDelivery, type Incoming } from './incoming.ts';
@@ -59,8 +58,7 @@ export const transferRoutes = [
     const branch = await readBranch(db, branchId);
     const products = await productsOnSale(db, branchId);
     const bytes = await runJob<typeof writeFileJob>('catalog/transfer/write-file', { products, format, language });
-    const type = format === 'csv' ? 'text/csv; charset=utf-8' : XLSX_TYPE;
-    return sendDownload(reply, { bytes, type, name: `${branch.name}.${format}` });
+    return sendDownload(reply, { bytes, type: exportTypes[format], name: `${branch.name}.${format}` });
   }),
 
   route(transferApi.copy, async (call) => {

@@ -1,11 +1,4 @@
-import {
-  claimedKeys,
-  importErrors,
-  MAX_BARCODES,
-  productFields,
-  type ImportField,
-  type RowError,
-} from '@crm/core/catalog';
+import { claimedKeys, importErrors, productFields, type ImportField, type RowError } from '@crm/core/catalog';
 import { readAmount, toMoney, type DecimalMark, type Money } from '@crm/core/money';
 import { readBarcodes } from './barcode-cell.ts';
 import { toRowError, type Incoming } from './incoming.ts';
@@ -25,6 +18,9 @@ const SHOWN_LENGTH = 40;
 const texts = productFields.pick({ name: true, article: true, group: true, barcodes: true });
 
 function checkTexts(fields: Pick<Incoming, keyof typeof texts.shape>): void {
+  // Decoding leaves this mark where the bytes were not of the encoding that most of the file has.
+  if ([fields.name, fields.article, fields.group].some((text) => text.includes('\ufffd')))
+    throw importErrors.row_garbled();
   const broken = [fields.name, fields.article].find((text) => SPREADSHEET_ERROR.test(text));
   if (broken) throw importErrors.row_text_invalid({ text: broken });
   const field = texts.safeParse(fields).error?.issues[0]?.path[0] as keyof typeof fields | undefined;
@@ -62,7 +58,7 @@ export function readRows(table: Table): { rows: Incoming[]; errors: RowError[] }
     const barcodes = [...new Set(columns.barcode.flatMap((column) => readBarcodes(line.cells[column])))];
     const article = cellOf(line, 'article');
     const fields = { name, group, article: isGiven(article) ? textOf(article) : '', barcodes };
-    checkTexts({ ...fields, barcodes: barcodes.slice(0, MAX_BARCODES + 1) });
+    checkTexts(fields);
     const row: Incoming = {
       row: line.row,
       ...fields,

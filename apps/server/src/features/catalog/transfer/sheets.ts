@@ -3,7 +3,7 @@ import { commonErrors, Refusal } from '@crm/core/contract';
 import type { CellObject } from '@e965/xlsx';
 import yauzl from 'yauzl';
 import { readCsv } from './csv.ts';
-import { isFilled, MAX_LINES, type Cell, type Line, type Sheet } from './table.ts';
+import { clip, isFilled, MAX_LINES, type Cell, type Line, type Sheet } from './table.ts';
 
 const ZIP = Buffer.from('PK\x03\x04', 'latin1');
 const COMPOUND_FILE = Buffer.from('d0cf11e0', 'hex');
@@ -39,7 +39,7 @@ async function readWorkbook(bytes: Buffer, isCompound: boolean): Promise<Sheet[]
     if (type === 'e') return '#ERROR';
     // A price of 12.05 that became 12 May must be reported, not read as the day's serial number.
     if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '#ERROR';
-    if (typeof value !== 'number') return String(value ?? '');
+    if (typeof value !== 'number') return clip(String(value ?? ''));
     // A spreadsheet keeps 15 digits; what follows is floating-point noise.
     if (!Number.isInteger(value)) return Number(value.toPrecision(15));
     const isZeroPadded = typeof format === 'string' && /^0{2,}$/.test(format);

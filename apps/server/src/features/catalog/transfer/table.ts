@@ -22,3 +22,7 @@ export const MAX_LINES = IMPORT_LIMITS.rows + TITLE_LINES;
 
 export const textOf = (cell: Cell = ''): string => String(cell).trim();
 export const isFilled = (cell: Cell = ''): boolean => textOf(cell) !== '';
+
+/** Longer than any value that a product can hold, so a clipped cell is still reported and costs little to examine. */
+export const LONGEST_CELL = 8000;
+export const clip = (text: string): string => (text.length > LONGEST_CELL ? `${text.slice(0, LONGEST_CELL)}…` : text);

@@ -1,0 +1,3 @@
+import { onDemand } from '@/components/layout';
+
+export default onDemand(async () => (await import('@/features/catalog')).ImportScreen);
