@@ -65,9 +65,11 @@ export function Sheet({ title, onClose, dirty = false, footer, children }: Sheet
             className="w-full max-w-[560px] flex-1 self-center"
             style={{ marginTop: insets.top + SPACE_ABOVE }}
           >
-            <View pointerEvents="box-none" className="flex-1">
+            <View pointerEvents="box-none" className="flex-1 overflow-hidden">
               <BottomSheet
                 ref={sheet}
+                // Otherwise it pads itself below the fold, and a browser scrolls there when a field takes focus.
+                detached
                 accessible={false}
                 accessibilityRole={null}
                 accessibilityLabel={null}
