@@ -9,6 +9,9 @@ import { TabBar } from '../components/TabBar';
 import { TabHeader } from '../components/TabHeader';
 import { TABS } from '../constants/tabs';
 
+/** A cashier starts at the till, and an admin at the chain's day. */
+const useStartingTab = () => (useUser().role === 'admin' ? 'more' : 'sales');
+
 export function HomeTabs() {
   const { t } = useTranslation();
   const isWide = useIsWide();
@@ -16,6 +19,7 @@ export function HomeTabs() {
   useOpenTapped();
   return (
     <Tabs
+      initialRouteName={useStartingTab()}
       backBehavior="history"
       tabBar={({ state, navigation }) => (
         <TabBar
@@ -37,7 +41,6 @@ export function HomeTabs() {
   );
 }
 
-/** A cashier starts at the till, and an admin at the chain's day. */
 export function StartingTab() {
-  return <Redirect href={useUser().role === 'admin' ? '/more' : '/sales'} />;
+  return <Redirect href={`/${useStartingTab()}`} />;
 }
