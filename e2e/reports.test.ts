@@ -170,3 +170,32 @@ test('an admin clears the inbox: one by one, all together, an abandoned shift, t
     expect.objectContaining({ Cashier: 'Laylo', Difference: -10 }),
   );
 });
+
+test('a forgotten entry goes into a rejected shift while a newer one is open, and the report prints', async ({
+  page,
+  shop,
+  server,
+}) => {
+  const shift = await workedShift(shop);
+  await shop.category({ name: '<i>Taxi</i>' });
+  const { version } = await shift.submit('545');
+  const newer = await shop.openShift();
+  await server.admin.post(`/shifts/${shift.id}/reject`, { version, reason: 'An entry is missing' });
+
+  await signIn(page, shop.cashier);
+  await button(page, /An entry is missing/).click();
+  await button(page, 'Add a forgotten entry').click();
+  await page.getByRole('radio', { name: 'Expense' }).click();
+  await button(page, /Taxi/).click();
+  await field(page, 'Amount').fill('25');
+  await button(page, 'Save').click();
+  await expect(text(page, 'The drawer matches, and there are no flags.')).toBeVisible();
+  await button(page, 'Submit for review').click();
+  await expect.poll(shift.report).toMatchObject({ status: 'submitted', expenseTotal: '55.00' });
+  expect(await shop.cashier.get(`/shifts/${newer.id}/report`)).toMatchObject({ status: 'open', expenseTotal: '0.00' });
+
+  await button(page, 'Share as PDF').click();
+  await expect(page.frameLocator('iframe[data-print]').locator('body')).toContainText(
+    /<i>Taxi<\/i> \(1\)\s*25\.00.*Expected cash\s*545\.00/s,
+  );
+});

@@ -40,7 +40,7 @@ const flags: Record<`flag_${FlagCode}`, Texts[string]> = {
   ],
   flag_category_changed: [
     'Entries of {{amount, money}} were made before their category changed its meaning.',
-    'Операции на {{amount, money}} внесены до того, как у категории изменился вид.',
+    'Операции на {{amount, money}} внесены до того, как у статьи изменился вид.',
     '{{amount, money}} lik amallar toifa turi oʻzgarishidan oldin kiritilgan.',
   ],
   flag_cart_removals: [
@@ -104,8 +104,8 @@ export const texts = {
     'Telefonda saqlandi. Aloqa tiklanganda serverga yuboriladi.',
   ],
 
-  count: ['Count cash', 'Пересчитать', 'Sanash'],
-  recount: ['Recount', 'Пересчитать', 'Qayta sanash'],
+  count: ['Count cash', 'Пересчёт', 'Sanash'],
+  recount: ['Recount', 'Пересчёт', 'Qayta sanash'],
   countTitle: ['Count the drawer', 'Пересчёт кассы', 'Kassani sanash'],
   typed: ['Total', 'Суммой', 'Summa bilan'],
   byBanknote: ['By banknote', 'По купюрам', 'Kupyuralab'],
@@ -122,7 +122,7 @@ export const texts = {
     'Bu filialda yuborishdan oldin kassa sanaladi.',
   ],
 
-  submit: ['Submit for review', 'Отправить на проверку', 'Tekshiruvga yuborish'],
+  submit: ['Submit for review', 'Сдать на проверку', 'Tekshiruvga yuborish'],
   submitted: ['Report submitted', 'Отчёт отправлен', 'Hisobot yuborildi'],
   submitForOwner: ['Submit for the cashier', 'Сдать за кассира', 'Kassir oʻrniga topshirish'],
   submitForOwnerHint: [
@@ -142,6 +142,11 @@ export const texts = {
   reasonShortage: ['Explain the difference', 'Объясните разницу', 'Farqni tushuntiring'],
   reasonMissing: ['An entry is missing', 'Не хватает операции', 'Amal kiritilmagan'],
   reasonVoids: ['Explain the voids', 'Объясните аннулирования', 'Bekor qilinganlarni tushuntiring'],
+  decidedBy: [
+    '{{name}} has decided on this report.',
+    'Решение по отчёту принял(а) {{name}}.',
+    'Bu hisobot boʻyicha {{name}} qaror qabul qilgan.',
+  ],
   changedMeanwhile: [
     'This report changed while it was open. These are the new figures.',
     'Отчёт изменился, пока был открыт. Показаны новые цифры.',
@@ -199,7 +204,7 @@ export const texts = {
   mark_wrong_clock: ['Wrong clock', 'Неверные часы', 'Soat notoʻgʻri'],
   mark_price_changed: ['Changed price', 'Цена изменена', 'Narx oʻzgargan'],
   mark_odd_rounding: ['Odd rounding', 'Необычное округление', 'Gʻayrioddiy yaxlitlash'],
-  mark_category_changed: ['Changed category', 'Категория изменена', 'Toifa oʻzgargan'],
+  mark_category_changed: ['Changed category', 'Статья изменена', 'Toifa oʻzgargan'],
 
   cashier: ['Cashier', 'Кассир', 'Kassir'],
   allCashiers: ['All cashiers', 'Все кассиры', 'Barcha kassirlar'],

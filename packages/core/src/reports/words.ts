@@ -94,7 +94,7 @@ export const reportWords: Record<Language, ReportWords> = {
       returns: 'Возвраты',
       price_changed: 'Изменённые цены',
       odd_rounding: 'Необычное округление',
-      category_changed: 'Категория изменена',
+      category_changed: 'Статья изменена',
       cart_removals: 'Убрано из корзины',
       debts_without_sale: 'Долги без продажи',
       late_records: 'Поздние записи',

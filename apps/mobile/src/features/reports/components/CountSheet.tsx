@@ -33,21 +33,17 @@ function BanknoteRows({ tally, onChange }: { tally: Tally; onChange: (tally: Tal
         const count = tally.notes[index] ?? '';
         return (
           <View key={note} className="flex-row items-center gap-2">
-            <Text
-              variant="strong"
-              className="min-w-[88px] text-right tabular-nums"
-            >{`${format.shortMoney(note)} ×`}</Text>
+            <Text variant="strong" className="min-w-[88px] text-right">{`${format.shortMoney(note)} ×`}</Text>
             <BareInput
               aria-label={t('reports.notesOf', { note: format.shortMoney(note) })}
               inputMode="numeric"
               maxLength={MOST_NOTE_DIGITS}
               placeholder="0"
-              selectTextOnFocus
               value={count}
               onChangeText={(text) => setNotes(index, text)}
               className={`w-20 text-center ${boxClass()}`}
             />
-            <Text ink="grey" className="flex-1 text-right tabular-nums">
+            <Text ink="grey" className="flex-1 text-right">
               {count && format.shortMoney(scale(note, count))}
             </Text>
           </View>

@@ -21,12 +21,10 @@ export function ReportCard({ row, withStatus = false }: { row: ReportRow; withSt
         <Avatar name={row.userName} />
         <View className="flex-1">
           <View className="flex-row items-center gap-2">
-            <Text variant="strong" numberOfLines={1} className="flex-1">
+            <Text variant="strong" numberOfLines={2} className="flex-1">
               {row.branchName}
             </Text>
-            <Text variant="title" className="tabular-nums">
-              {format.money(row.takings)}
-            </Text>
+            <Text variant="title">{format.money(row.takings)}</Text>
           </View>
           <Text variant="caption" numberOfLines={1}>
             {row.userName}

@@ -13,15 +13,11 @@ function ChangeLines({ before, after }: { before: Totals; after: Totals }) {
     <View key={figure} className="flex-row flex-wrap items-center justify-between gap-x-3">
       <Text ink="grey">{names.figure[figure]}</Text>
       <View className="shrink grow flex-row flex-wrap items-center justify-end gap-x-1.5">
-        <Text variant="caption" className={`tabular-nums ${from ? 'line-through' : ''}`}>
+        <Text variant="caption" className={`${from ? 'line-through' : ''}`}>
           {amount(figure, from)}
         </Text>
         <Icon name="arrow-forward" size={14} />
-        <Text
-          variant="strong"
-          ink={figure === 'difference' && to ? differenceTone(to) : 'plain'}
-          className="tabular-nums"
-        >
+        <Text variant="strong" ink={figure === 'difference' && to ? differenceTone(to) : 'plain'}>
           {amount(figure, to)}
         </Text>
       </View>

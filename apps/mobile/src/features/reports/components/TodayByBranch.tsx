@@ -19,19 +19,19 @@ function BranchLine({
   return (
     <Tap onPress={() => router.push({ pathname: '/shifts', params: { branchId } })} className="gap-1 p-3">
       <View className="flex-row items-center gap-3">
-        <Text variant="strong" numberOfLines={1} className="flex-1">
+        <Text variant="strong" numberOfLines={2} className="flex-1">
           {name}
         </Text>
-        <Text variant="title" className="tabular-nums">
-          {format.money(takings)}
-        </Text>
+        <Text variant="title">{format.money(takings)}</Text>
       </View>
       <View className="flex-row flex-wrap items-center gap-1">
         <Text variant="caption" className="grow">
           {t('reports.inDrawersOf', { amount: cashInDrawers })}
         </Text>
-        {openShifts > 0 && <Pill tone="blue" label={`${t('reports.openShifts')}: ${openShifts}`} />}
-        {waiting > 0 && <Pill tone="purple" label={`${t('reports.toReview')}: ${waiting}`} />}
+        <View className="shrink flex-row flex-wrap gap-1">
+          {openShifts > 0 && <Pill tone="blue" label={`${t('reports.openShifts')}: ${openShifts}`} />}
+          {waiting > 0 && <Pill tone="purple" label={`${t('reports.toReview')}: ${waiting}`} />}
+        </View>
       </View>
     </Tap>
   );

@@ -14,7 +14,7 @@ import { CountSheet } from '../components/CountSheet';
 import { AfterApproval, SinceRejection } from '../components/ReportChanges';
 import { ReportFigures } from '../components/ReportFigures';
 import { ReportHistory } from '../components/ReportHistory';
-import { FlagList, ReportHeading, SubmissionNote, TakingsHero } from '../components/ReportSummary';
+import { DecidedByAnother, FlagList, ReportHeading, SubmissionNote, TakingsHero } from '../components/ReportSummary';
 import { useClosing } from '../hooks/useClosing';
 import { useReportView } from '../hooks/useReportView';
 import { useWording } from '../hooks/useWording';
@@ -62,6 +62,7 @@ function Report({ id }: { id: string }) {
         {(shown) => (
           <>
             <ReportHeading view={shown} isPending={isPending} />
+            <DecidedByAnother view={shown} />
             {isPending && !isOnline && <Notice icon="cloud-offline" text={t('reports.waitsToSync')} />}
             {isRejected && (
               <Notice tone="red" icon="arrow-undo" title={t('common.reason')} text={shown.shift.rejectReason ?? ''} />
@@ -70,9 +71,9 @@ function Report({ id }: { id: string }) {
             {isRejected && canWrite && <CommentCard closing={closing} />}
             <TakingsHero view={shown} onOpen={onOpen} />
             <SubmissionNote view={shown} />
-            <FlagList view={shown} onOpen={onOpen} />
             <SinceRejection view={shown} onOpen={onOpen} />
             <AfterApproval view={shown} onOpen={onOpen} />
+            <FlagList view={shown} onOpen={onOpen} />
             <ReportFigures view={shown} onOpen={onOpen} />
             {!isRejected && canWrite && <CommentCard closing={closing} />}
             <ReportHistory view={shown} />
