@@ -48,7 +48,7 @@ export const texts = {
   enterPin: ['Enter your PIN', 'Введите PIN-код', 'PIN-kodni kiriting'],
   wrongPin: [
     'Wrong PIN. Tries left: {{left}}',
-    'Неверный PIN-код. Осталось попыток: {{left}}',
+    'Неверный PIN. Осталось попыток: {{left}}',
     'PIN-kod xato. Qolgan urinishlar: {{left}}',
   ],
   usePassword: ['Sign in with a password', 'Войти по паролю', 'Parol bilan kirish'],

@@ -47,6 +47,14 @@ export function SettingsScreen() {
   return (
     <Screen title={t('settings.title')}>
       <Row leading={<Avatar name={user.name} />} title={user.name} caption={`${user.login} · ${serverAddress}`} />
+      <RowGroup title={t('settings.sharedPhone')}>
+        <Row leading={<IconTile name="swap-horizontal" tone="orange" />} title={t('settings.switch')} onPress={lock} />
+        <Row
+          leading={<IconTile name="person-add-outline" tone="green" />}
+          title={t('settings.add')}
+          onPress={showSignIn}
+        />
+      </RowGroup>
       <Card title={t('settings.theme')}>
         <Segments
           options={THEMES.map((value) => ({ value, label: t(`settings.${value}`) }))}
@@ -67,14 +75,6 @@ export function SettingsScreen() {
         <View className="gap-2 p-3">
           <BiometricsToggle biometrics={biometrics} />
         </View>
-      </RowGroup>
-      <RowGroup title={t('settings.sharedPhone')}>
-        <Row leading={<IconTile name="swap-horizontal" tone="orange" />} title={t('settings.switch')} onPress={lock} />
-        <Row
-          leading={<IconTile name="person-add-outline" tone="green" />}
-          title={t('settings.add')}
-          onPress={showSignIn}
-        />
       </RowGroup>
       <ErrorNotice error={leave.error} />
       <Button kind="softDanger" icon="log-out-outline" label={t('settings.signOut')} onPress={leave.run} />

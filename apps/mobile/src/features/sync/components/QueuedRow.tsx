@@ -37,7 +37,7 @@ export function QueuedRow({ item, isHeld }: { item: Item; isHeld: boolean }) {
     <Row
       leading={<IconTile name={ICONS[item.action]} tone={tone} />}
       title={t(`sync.${item.action}`)}
-      caption={[subjectOf(item), format.dateTime(item.createdAt)].filter(Boolean).join(' · ')}
+      caption={[format.dateTime(item.createdAt), subjectOf(item)].filter(Boolean).join('\n')}
       value={item.amount && format.money(item.amount)}
       pills={<Pill tone={tone} label={t(item.failure ? 'common.failed' : isHeld ? 'sync.held' : 'common.pending')} />}
     />
