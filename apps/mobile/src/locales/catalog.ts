@@ -89,7 +89,7 @@ export const texts = {
   noErrors: ['No row has an error.', 'Строк с ошибками нет.', 'Xatoli qator yoʻq.'],
   row: ['Row {{row}}', 'Строка {{row}}', '{{row}}-qator'],
   chooseColumn: ['Choose a column', 'Выберите столбец', 'Ustunni tanlang'],
-  notImported: ['Not imported', 'Не импортируется', 'Import qilinmaydi'],
+  noColumn: ['No column', 'Нет столбца', 'Ustun yoʻq'],
   sheet: ['Sheet', 'Лист', 'Varaq'],
   headerRow: ['Headings', 'Заголовки', 'Sarlavhalar'],
   noHeadings: ['The file has none', 'В файле их нет', 'Faylda yoʻq'],

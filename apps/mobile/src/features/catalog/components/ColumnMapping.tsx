@@ -56,7 +56,7 @@ export function ColumnMapping({ layout, mapping, onChange }: ColumnMappingProps)
             <Row
               key={field}
               title={t(LABELS[field])}
-              caption={chosen.join('\n') || t(isMissing ? 'catalog.chooseColumn' : 'catalog.notImported')}
+              caption={chosen.join('\n') || t(isMissing ? 'catalog.chooseColumn' : 'catalog.noColumn')}
               leading={
                 <Icon
                   name={isMissing ? 'alert-circle' : chosen.length ? 'checkmark-circle' : 'ellipse-outline'}
@@ -90,7 +90,7 @@ export function ColumnMapping({ layout, mapping, onChange }: ColumnMappingProps)
       {choosing && (
         <OptionSheet<number | null>
           title={t(LABELS[choosing])}
-          options={[{ value: null, label: t('catalog.notImported') }, ...columns.filter(({ isBlank }) => !isBlank)]}
+          options={[{ value: null, label: t('catalog.noColumn') }, ...columns.filter(({ isBlank }) => !isBlank)]}
           value={columnsOf(choosing)[0]?.value ?? null}
           onChange={(column) => assign(choosing, column)}
           onClose={() => setChoosing(undefined)}

@@ -70,7 +70,7 @@ function Catalog({ branch }: { branch: Branch }) {
         />
       </View>
       <List
-        // A new search starts at the top.
+        // Another list starts at its top.
         key={`${filter} ${query.trim() === ''}`}
         rows={{
           items: isLoading ? undefined : products,
