@@ -6,8 +6,8 @@ const project = (platform) => {
     testMatch: ['<rootDir>/src/**/*.native.test.{ts,tsx}'],
     setupFiles: ['<rootDir>/src/testing/setup.js'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-    // The hashing library is published as ES modules only.
-    transformIgnorePatterns: [packages.replace('(?!(', '(?!(@noble|'), ...others],
+    // The hashing and notification libraries are published as ES modules only.
+    transformIgnorePatterns: [packages.replace('(?!(', '(?!(@noble|@notifee|'), ...others],
   };
 };
 

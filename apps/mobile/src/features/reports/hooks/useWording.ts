@@ -32,7 +32,7 @@ export function useWording(timezone?: string) {
     flagName: ({ code, count }: Flag) => (count === undefined ? names.flag[code] : `${names.flag[code]} (${count})`),
     flagSentence: ({ code, amount = ZERO }: Flag, shift: PlacedShift) =>
       t(`reports.flag_${code}`, { amount, opening: shift.openingCash, last: shift.lastCount ?? ZERO }),
-    hours({ openedAt, closedAt, businessDay, timezone: zone }: PlacedShift) {
+    hours: ({ openedAt, closedAt, businessDay, timezone: zone }: PlacedShift) => {
       if (!closedAt) return format.dateTime(openedAt);
       const end = dayIn(closedAt, zone) === businessDay ? format.time(closedAt) : format.dateTime(closedAt);
       return `${format.dateTime(openedAt)} – ${end}`;
