@@ -37,6 +37,7 @@ const hoursQuery = z.object({ contractor_profile_id: name, period_from: instant,
 
 const RIDE_SECONDS = 1800;
 const nameOf = (category: Category, language: unknown) => CATEGORIES[category][language === 'ru' ? 2 : 1];
+const otherName = (language: unknown) => (language === 'ru' ? 'Прочие платежи' : 'Other payments');
 
 function within<Row extends { at: number; driverId: string }>(rows: Row[], during: z.output<typeof span>, id?: string) {
   return rows
@@ -105,7 +106,7 @@ export function ledgerHandlers(park: Park, once: Once, fates: Fate[]): Handlers 
         id,
         name: nameOf(id, language),
         group_id: CATEGORIES[id][0],
-        group_name: nameOf(id, language),
+        group_name: CATEGORIES[id][0] === 'partner_other' ? otherName(language) : nameOf(id, language),
       }));
       return { categories };
     },

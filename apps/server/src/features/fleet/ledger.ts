@@ -1,6 +1,6 @@
 import type { Page, PageQuery } from '@crm/core/contract';
 import type { FleetOrder, ParkQuery, StatementLine, Turnover } from '@crm/core/fleet';
-import { sum, toMoney } from '@crm/core/money';
+import { compare, sum, toMoney } from '@crm/core/money';
 import { addDays, startOfDay } from '@crm/core/time';
 import type { ParkClient, Span } from '../../providers/yandex-fleet/index.ts';
 
@@ -34,7 +34,7 @@ export async function turnoverOf(client: ParkClient, query: ParkQuery, driverId?
   } while (cursor && ++pages < MAX_PAGES);
 
   const totals = [...groups].map(([id, { name, amounts }]) => ({ id, name, amount: sum(amounts) }));
-  return { groups: totals.sort((a, b) => a.id.localeCompare(b.id)), complete: !cursor };
+  return { groups: totals.sort((a, b) => compare(b.amount, a.amount)), complete: !cursor };
 }
 
 export async function earningsOf(client: ParkClient, query: ParkQuery, driverId: string) {

@@ -69,7 +69,7 @@ export function History({ id, header }: TabProps) {
       row={({ type, createdAt, userName, detail, amount, status }) => (
         <SignedRow
           title={t(`fleet.${type}`)}
-          caption={caption(format.dateTime(createdAt), userName, detail)}
+          caption={caption(format.dateTime(createdAt), userName, type === 'payme' ? null : detail)}
           pills={status && <StatusPill status={status} looks={POSTING_STATUSES} />}
           struck={status === 'dropped'}
           amount={amount}

@@ -37,7 +37,7 @@ export function FleetScreen() {
   const footer = (
     <View className="flex-row gap-2">
       <Button kind="outline" label={t('fleet.addCar')} onPress={() => setSheet('car')} />
-      <Button className="flex-1" icon="flash" label={t('fleet.quick')} onPress={() => setSheet('quick')} />
+      <Button className="flex-1" label={t('fleet.quick')} onPress={() => setSheet('quick')} />
     </View>
   );
   return (

@@ -2,7 +2,7 @@ import { isPositive } from '@crm/core/money';
 import { paymeApi, type PaymeAnalytics } from '@crm/core/payme';
 import { useTranslation } from 'react-i18next';
 import { PeriodPicker } from '@/components/form';
-import { Avatar, BarChart, Blank, Card, Figure, Hero, Loaded, Row, RowGroup } from '@/components/ui';
+import { BarChart, Blank, Card, Figure, Hero, Loaded, Row, RowGroup } from '@/components/ui';
 import { Pane, useParkPeriod } from '@/features/fleet';
 import { useFormat } from '@/hooks';
 import { useApi } from '@/services/queries';
@@ -32,7 +32,6 @@ function Figures({ total, count, days, topDrivers }: PaymeAnalytics) {
         {topDrivers.map(({ driverId, name, amount, count: payments }) => (
           <Row
             key={driverId}
-            leading={<Avatar name={name ?? driverId} />}
             title={name ?? driverId}
             caption={t('payme.payments', { payments })}
             value={format.money(amount)}
