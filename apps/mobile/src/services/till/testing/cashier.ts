@@ -54,7 +54,7 @@ export function cashierOf(phone: Phone, dice: Dice, diary, category) {
     async void() {
       const kind = dice.pick(VOIDABLE);
       const record = held(kind);
-      if (record && (await till.voidRecord(kind, record.id, 'Mistake'))) diary.voids.add(record.id);
+      if (record && !record.voided && (await till.voidRecord(kind, record.id, 'Mistake'))) diary.voids.add(record.id);
     },
   };
   const often = ['sale', 'sale', 'sale', 'debtSale', 'cash', 'payment', 'payment', 'void'];
