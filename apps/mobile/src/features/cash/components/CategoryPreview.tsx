@@ -20,7 +20,7 @@ export function CategoryPreview({ form }: { form: CategoryForm }) {
     tariffs: linesOf(draft.tariffs),
     templates: [...new Set(draft.templates.flatMap((slot) => positiveMoney.safeParse(slot).data ?? []))],
   };
-  const { control } = useEntryForm(layout, () => undefined);
+  const { control } = useEntryForm(layout);
 
   return (
     <View

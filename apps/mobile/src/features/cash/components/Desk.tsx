@@ -12,7 +12,7 @@ import { useUser } from '@/services/session';
 import { till, useShiftRecords } from '@/services/till';
 import { iconOf, toneOf } from '../constants/looks';
 import { useCategoryChoice } from '../hooks/useCategoryChoice';
-import { BLANK_ENTRY, useEntryForm } from '../hooks/useEntryForm';
+import { useEntryForm } from '../hooks/useEntryForm';
 import { useKindOptions } from '../hooks/useKindOptions';
 import { AmountPad } from './AmountPad';
 import { DrawerStrip } from './DrawerStrip';
@@ -65,12 +65,12 @@ export function Desk({ shift, title, onSaved }: DeskProps) {
   const fieldsTop = useRef(0);
 
   const form = useEntryForm(chosen ?? NO_LAYOUT, async (entry) => {
-    if (!chosen || !(await confirmOverdraft({ ...entry, kind }, drawer))) return;
+    if (!chosen || !(await confirmOverdraft({ ...entry, kind }, drawer))) return false;
     const saved = await till.recordCash({ ...entry, shiftId: shift.id, categoryId: chosen.id });
-    form.reset(BLANK_ENTRY);
     scroller.current?.scrollTo({ y: 0 });
     toast(`${saved.categoryName}: ${format.signedMoney(signedAmount(saved))}`);
     onSaved?.();
+    return true;
   });
   const {
     reset,
