@@ -73,7 +73,7 @@ test('across branches, one barcode or one article and name is one product', asyn
 });
 
 test('the top by profit leaves out unknown costs, and a filter narrows the rows but not the classes', async () => {
-  const [top, cell] = await Promise.all([analyse('by=profit'), analyse('abc=C&xyz=Z')]);
+  const [top, cell] = await Promise.all([analyse('by=profit'), analyse(`abc=C&xyz=Z&branchId=${north.branch.id}`)]);
   expect(top.items.map(({ name }: any) => name)).toEqual(['Tea', 'Soap']);
   expect(cell).toMatchObject({ products: 3, items: [{ name: 'Soap', rank: 3, abc: 'C' }] });
 });

@@ -1,7 +1,6 @@
 import { payrollApi, type KpiElement } from '@crm/core/payroll';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { List, Screen } from '@/components/layout';
+import { List, Screen, useEditor } from '@/components/layout';
 import { IconTile, Pill, Row } from '@/components/ui';
 import { useFormat } from '@/hooks';
 import { usePages } from '@/services/queries';
@@ -11,7 +10,7 @@ export function KpiElementsScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const elements = usePages(payrollApi.elements, { query: {} });
-  const [editing, setEditing] = useState<{ element?: KpiElement }>();
+  const editor = useEditor<KpiElement>();
 
   return (
     <Screen title={t('payroll.elements')} scroll={false}>
@@ -25,13 +24,13 @@ export function KpiElementsScreen() {
             caption={`${t('payroll.targetOf', { target: format.number(element.target) })} · ${t(`payroll.${element.source}`)}`}
             pills={element.archived && <Pill label={t('common.archived')} />}
             value={format.money(element.weight)}
-            onPress={() => setEditing({ element })}
+            onPress={() => editor.open(element)}
           />
         )}
         blank={{ icon: 'speedometer-outline', hint: t('payroll.noElements') }}
-        add={{ label: t('payroll.newElement'), onPress: () => setEditing({}) }}
+        add={{ label: t('payroll.newElement'), onPress: () => editor.open() }}
       />
-      {editing && <KpiElementSheet element={editing.element} onClose={() => setEditing(undefined)} />}
+      {editor.isOpen && <KpiElementSheet element={editor.item} onClose={editor.close} />}
     </Screen>
   );
 }
