@@ -99,15 +99,35 @@ test('an admin maps, previews and imports a file, then exports the catalog', asy
   expect(readFileSync(await (await download).path(), 'utf8')).toContain('Чай,,4780012345677,,pcs,12500.50');
 });
 
-test('an admin copies the catalog to another branch', async ({ page, server, shop }) => {
-  await shop.product();
+test('an admin adds products in a row from a scan, and copies them to another branch', async ({
+  page,
+  server,
+  shop: _,
+}) => {
   const other = await server.admin.post('/branches', { name: 'Yunusobod', timezone: 'Asia/Tashkent' });
   await signIn(page, server.admin);
   await openFromMenu(page, 'Catalog');
+  await button(page, 'Scan').click();
+  await field(sheet(page), 'Barcode').fill('47800557');
+  await button(sheet(page), 'Add').click();
+  await field(page, 'Name').fill('Cheese');
+  await page.getByRole('radio', { name: 'By weight' }).click();
+  await field(page, 'Price per kg').fill('84000');
+  await field(page, 'Stock, kg').fill('2,5');
+  await button(page, 'Save and add another').click();
+  await expect(field(page, 'Name')).toHaveValue('');
+  await field(page, 'Name').fill('Rice');
+  await field(page, 'Price per kg').fill('18000');
+  await button(page, 'Save').click();
+  await expect(button(page, /^Cheese.*2\.500 kg/)).toBeVisible();
+
   await button(page, 'Copy').click();
   await button(page, 'To branch').click();
   await page.getByRole('radio', { name: 'Yunusobod' }).click();
   await button(sheet(page), 'Copy').click();
   await expect(button(page, 'Done')).toBeVisible();
-  expect(await allProducts(server.admin, other.id)).toMatchObject([{ name: 'Tea', price: '100.00' }]);
+  expect(await allProducts(server.admin, other.id)).toMatchObject([
+    { name: 'Cheese', barcode: '47800557', stock: 0 },
+    { name: 'Rice', barcode: null, unit: 'kg' },
+  ]);
 });
