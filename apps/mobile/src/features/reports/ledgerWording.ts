@@ -1,4 +1,6 @@
-import type { Entry } from '@crm/core/reports';
+import { errorCatalog, Refusal } from '@crm/core/contract';
+import type { Entry, FailedRecord } from '@crm/core/reports';
+import { errorText } from '@/services/i18n';
 import type { Look } from './constants/looks';
 import type { Wording } from './hooks/useWording';
 
@@ -9,6 +11,12 @@ interface EntryWording {
   notes: (string | null)[];
   /** The screen that holds the whole record. */
   link?: { label: string; href: string };
+}
+
+/** A kept refusal has its English message but not the values in it, so one that needs values stays in English. */
+function refusalText({ code, message }: FailedRecord): string {
+  const known = errorCatalog.get(code);
+  return known?.message === message ? errorText(new Refusal(known.status, code, message)) : message;
 }
 
 export function describeEntry({ kind, record }: Entry, { t, names }: Wording): EntryWording {
@@ -63,7 +71,7 @@ export function describeEntry({ kind, record }: Entry, { t, names }: Wording): E
       return {
         look: { name: 'cloud-offline-outline', tone: 'red' },
         title: t('reports.refusedRecord'),
-        notes: [record.message, record.settledReason && `${t('reports.givenUp')}: ${record.settledReason}`],
+        notes: [refusalText(record), record.settledReason && `${t('reports.givenUp')}: ${record.settledReason}`],
       };
   }
 }

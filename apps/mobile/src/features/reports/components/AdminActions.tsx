@@ -48,7 +48,7 @@ export function DecisionBar({ view }: { view: ReportView }) {
 
   return (
     <>
-      {version !== firstSeen ? <Notice tone="orange" text={t('reports.changedMeanwhile')} /> : null}
+      {version !== firstSeen && !approve.error && <Notice tone="orange" text={t('reports.changedMeanwhile')} />}
       <ErrorNotice error={approve.error} />
       <View className="flex-row gap-2">
         <Button
