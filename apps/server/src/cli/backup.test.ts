@@ -34,7 +34,7 @@ test('restore refuses a damaged file and a database in use, and backup spares a 
   const source = await install();
   const file = join(source.folder, 'copy');
   await openTill(await (await source.start()).admin());
-  for (const _ of ['new', 'replaced']) expect((await source.run(['backup', file])).code).toBe(0);
+  for (const round of ['new', 'replaced']) expect((await source.run(['backup', file])).code, round).toBe(0);
 
   const before = await contentsAt(source.target);
   expect(await source.run(['restore', file])).toEqual({ code: 1, output: expect.stringContaining('is in use') });

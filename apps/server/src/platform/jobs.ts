@@ -51,6 +51,6 @@ export function runJob<J extends Job<never, unknown>>(
       else reject('refusal' in outcome ? new Refusal(...outcome.refusal) : new Error(outcome.fault));
     });
     child.on('error', reject).once('close', () => reject(new Error(`The ${name} job ended without an answer.`)));
-    child.send(input as object);
+    child.send(input);
   });
 }
