@@ -76,13 +76,11 @@ function mapColumns(headings: string[], meanings: (Meaning | undefined)[], mappi
 
 /** The mark that the file's clear numbers agree on, which then settles those like "1,250". */
 function commonDecimalMark(lines: Line[], columns: number[]): DecimalMark | undefined {
-  const marks = new Set<DecimalMark | undefined>();
-  for (const { cells } of lines) {
-    for (const column of columns) {
-      const cell = cells[column];
-      if (typeof cell === 'string' && /[.,]\d/.test(cell)) marks.add(decimalMarkIn(cell.replace(/^-/, '')));
-    }
-  }
+  const numbers = new Set<Cell | undefined>();
+  for (const { cells } of lines) for (const column of columns) numbers.add(cells[column]);
+  const marks = new Set(
+    [...numbers].map((cell) => (typeof cell === 'string' ? decimalMarkIn(cell.replace(/^-/, '')) : undefined)),
+  );
   marks.delete(undefined);
   return marks.size === 1 ? [...marks][0] : undefined;
 }

@@ -42,6 +42,21 @@ function readCost(cell: Cell, decimalMark: DecimalMark | undefined): Money {
   return isAverage ? readAmount(toMoney(String(cell).replace(',', '.'))) : readAmount(cell, decimalMark);
 }
 
+/** Finds the earlier line that is the same in every cell. Most names occur once, and their cells are never compared. */
+function copyFinder() {
+  const firstOfName = new Map<string, { heading: string; line: Line }>();
+  const rowOfContent = new Map<string, number>();
+  const contentOf = (name: string, heading: string, { cells }: Line) => [name, heading, ...cells].join('\0');
+
+  return (name: string, heading: string, line: Line): number | undefined => {
+    const first = firstOfName.get(name);
+    if (!first) return void firstOfName.set(name, { heading, line });
+    rowOfContent.set(contentOf(name, first.heading, first.line), first.line.row);
+    const content = contentOf(name, heading, line);
+    return rowOfContent.get(content) ?? void rowOfContent.set(content, line.row);
+  };
+}
+
 /** Turns a table's lines into products, and each line that cannot be one into an error. */
 export function readRows(table: Table): { rows: Incoming[]; errors: RowError[] } {
   const { columns, decimalMark, header, sheet } = table;
@@ -74,7 +89,7 @@ export function readRows(table: Table): { rows: Incoming[]; errors: RowError[] }
 
   const rows: Incoming[] = [];
   const errors: RowError[] = [];
-  const seen = new Map<string, number>();
+  const earlierCopyOf = copyFinder();
   let parent = { title: '', group: '' };
   for (const { line, heading } of outlineOf(table)) {
     const variants = columns.variant.map((column) => textOf(line.cells[column]));
@@ -86,9 +101,7 @@ export function readRows(table: Table): { rows: Incoming[]; errors: RowError[] }
     const name = parent.title && variant ? `${parent.title} (${variant})` : parent.title;
     try {
       const row = readRow(line, name, group || parent.group);
-      const content = [name, heading, ...line.cells].join('\0');
-      row.repeats = seen.get(content);
-      if (!row.repeats) seen.set(content, line.row);
+      row.repeats = earlierCopyOf(name, heading, line);
       rows.push(row);
     } catch (error) {
       errors.push(toRowError({ row: line.row, name }, error));

@@ -49,7 +49,7 @@ async function readWorkbook(bytes: Buffer, isCompound: boolean): Promise<Sheet[]
   return book.SheetNames.map((name) => {
     const lines: Line[] = [];
     // forEach passes over the holes, so a lone cell far down the sheet costs little.
-    (book.Sheets[name]?.['!data'])?.forEach((row, index) => {
+    book.Sheets[name]?.['!data']?.forEach((row, index) => {
       const cells = Array.from(row.slice(0, IMPORT_LIMITS.columns), valueOf);
       if (cells.some(isFilled)) lines.push({ row: index + 1, cells });
     });
