@@ -118,7 +118,7 @@ test('a keyboard scanner adds items wherever the focus is', async ({ page, shop 
   await button(page, 'Tea').click();
   await page.keyboard.type('4780012345677\n');
   await field(page, 'Search').fill('315');
-  await expect(page.getByTestId('tiles').getByRole('button')).toHaveCount(2);
+  await expect(page.getByTestId('results').getByRole('button')).toHaveCount(2);
   await page.keyboard.press('Enter');
   await expect(cartLines(page).getByTestId('quantity')).toHaveText(['1', '2']);
   await expect(field(page, 'Search')).toHaveValue('');

@@ -1,4 +1,4 @@
-import { Refusal } from '@crm/core/contract';
+import { errorCatalog, Refusal } from '@crm/core/contract';
 import { formatMoney, languages, type Language } from '@crm/core/money';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
@@ -38,6 +38,9 @@ export function errorText(error: unknown): string {
     return i18n.t('common.unexpected', { detail: error instanceof Error ? error.message : '' });
   if (error.code === 'offline') return i18n.t('common.noConnection');
   const { language } = usePreferences.getState();
-  const template = language === 'en' ? undefined : errorTexts[error.code]?.[language === 'ru' ? 0 : 1];
+  const template =
+    language === 'en'
+      ? error.params && errorCatalog.get(error.code)?.message
+      : errorTexts[error.code]?.[language === 'ru' ? 0 : 1];
   return template ? i18n.services.interpolator.interpolate(template, error.params ?? {}, language, {}) : error.message;
 }

@@ -15,8 +15,9 @@ export class Refusal extends Error {
 /** Every code defined so far, for the OpenAPI document. */
 export const errorCatalog = new Map<string, { status: number; message: string }>();
 
+/** `{{sum, money}}` marks an amount, which the app groups by the user's language. */
 export function fillTemplate(template: string, params: RefusalParams = {}): string {
-  return template.replace(/\{\{(\w+)\}\}/g, (_, name: string) => String(params[name] ?? ''));
+  return template.replace(/\{\{(\w+)(?:, money)?\}\}/g, (_, name: string) => String(params[name] ?? ''));
 }
 
 export function defineErrors<Code extends string>(table: Record<Code, [status: number, message: string]>) {

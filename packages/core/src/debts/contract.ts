@@ -78,7 +78,7 @@ export type DebtPaymentInput = z.output<typeof debtPaymentInput>;
 
 export const debtErrors = defineErrors({
   debtor_needed: [400, 'Choose a debtor or give a name.'],
-  overpayment: [409, 'The payment is more than the {{remaining}} still owed.'],
+  overpayment: [409, 'The payment is more than the {{remaining, money}} still owed.'],
   debt_has_payments: [409, 'This debt has a payment. Void the payment first.'],
   debt_from_sale: [409, 'This debt comes from a sale. Void the sale instead.'],
   payment_from_return: [409, 'This entry comes from a return. Void the return instead.'],

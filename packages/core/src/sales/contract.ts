@@ -84,7 +84,7 @@ export type CartRemoval = z.output<typeof cartRemoval>;
 
 export const saleErrors = defineErrors({
   method_needed: [400, 'Give either a method or a list of payments.'],
-  parts_mismatch: [400, 'The parts add up to {{parts}}, but the total is {{total}}.'],
+  parts_mismatch: [400, 'The parts add up to {{parts, money}}, but the total is {{total, money}}.'],
   rounding_invalid: [400, 'Rounding needs a cash part, and cannot take it below zero.'],
   debt_terms_needed: [400, 'A sale on debt needs a debtor, a due date and a total above zero.'],
   sale_voided: [409, 'This sale is voided.'],

@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { View } from 'react-native';
+import { Text as Glyph, View } from 'react-native';
 import { tones, useColors, type Ink, type Tone } from '@/theme';
 import { Text } from './Text';
 
@@ -10,9 +10,17 @@ export function useInkColor(ink: Ink): string {
   return ink === 'white' ? '#FFFFFF' : colors[ink === 'plain' ? 'ink' : tones[ink].color];
 }
 
-/** Hidden from screen readers: the control around it has the name. */
+/**
+ * Hidden from screen readers: the control around it has the name. It draws the glyph itself, since the
+ * root has loaded the font and the library's component would check that again for every icon.
+ */
 export function Icon({ name, size = 22, ink = 'grey' }: { name: IconName; size?: number; ink?: Ink }) {
-  return <Ionicons aria-hidden name={name} size={size} color={useInkColor(ink)} />;
+  const style = { fontFamily: Ionicons.getFontFamily(), fontSize: size, color: useInkColor(ink) };
+  return (
+    <Glyph aria-hidden selectable={false} allowFontScaling={false} style={style}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Glyph>
+  );
 }
 
 export function IconTile({ name, tone = 'blue', round = false }: { name: IconName; tone?: Tone; round?: boolean }) {

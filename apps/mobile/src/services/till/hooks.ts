@@ -37,6 +37,8 @@ export const useTillSetup = () => useTill(({ view }) => view.setup());
 /** The user's shifts that are not approved yet, newest first. */
 export const useShifts = () => useTill(({ view }) => view.shifts());
 export const useWorkingShift = () => useTill(({ view }) => view.workingShift());
+/** Every sync makes a new shift object. This changes only with the shift itself. */
+export const useWorkingShiftId = () => useTill(({ view }) => view.workingShift()?.id);
 export const useDebtors = () => useTill(({ view }) => view.debtors());
 export const usePending = (id: string) => useTill(({ books }) => books.outbox.overlay.pending.get(id));
 

@@ -1,6 +1,8 @@
 import type { Courier } from './courier';
 
 const POLL_MS = 10_000;
+/** Lets the screen show a save before the work of sending it begins. */
+const AFTER_SAVE_MS = 200;
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 20_000;
 
@@ -39,7 +41,7 @@ export function schedule(courier: Pick<Courier, 'sync'>, isWanted: () => boolean
   return {
     /** There is something new to send. While the server is away, that waits for the next retry. */
     nudge(): void {
-      if (failures === 0) runIn(0);
+      if (failures === 0) runIn(AFTER_SAVE_MS);
     },
     /** There is reason to think that the server is back. */
     wake(): void {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, ErrorNotice, Icon, Notice, Tap, Text } from '@/components/ui';
 import { useFormat } from '@/hooks';
-import { useWorkingShift } from '@/services/till';
+import { useWorkingShiftId } from '@/services/till';
 import type { RegisterState } from '../cart/register';
 import { useCart, useRegister } from '../hooks/useRegister';
 
@@ -71,7 +71,7 @@ function Paid({ sale, change }: NonNullable<RegisterState['lastSale']>) {
 
 /** What just happened at the till: a sale, a removal that can be undone, or a failure. */
 export function CartNews() {
-  const shiftId = useWorkingShift()?.id;
+  const shiftId = useWorkingShiftId();
   const lastSale = useCart(({ lastSale }) => (lastSale?.sale.shiftId === shiftId ? lastSale : undefined));
   const removal = useCart((cart) => cart.removal);
   const error = useCart((cart) => cart.error);

@@ -21,16 +21,14 @@ export function CartPanel({ isBeside }: { isBeside: boolean }) {
   const [isUnfolded, setIsUnfolded] = useState(false);
   const foldedRows = height < TALL_WINDOW ? 1 : 2;
   const list = useRef<ScrollView>(null);
-  useEffect(
-    () =>
-      void (
-        latest >= 0 && list.current?.scrollTo({ y: Math.max(latest + 1 - foldedRows, 0) * ROW_HEIGHT, animated: false })
-      ),
-    [latest, foldedRows],
-  );
+  const overflows = lines.length > foldedRows;
+  useEffect(() => {
+    if (overflows && latest >= 0)
+      list.current?.scrollTo({ y: Math.max(latest + 1 - foldedRows, 0) * ROW_HEIGHT, animated: false });
+  }, [overflows, latest, foldedRows]);
 
   const isEmpty = lines.length === 0;
-  const canUnfold = !isBeside && lines.length > foldedRows;
+  const canUnfold = !isBeside && overflows;
   const Title = canUnfold ? Tap : View;
   if (isEmpty && !hasParked && !isBeside) return null;
   return (

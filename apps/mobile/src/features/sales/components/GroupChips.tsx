@@ -1,5 +1,5 @@
 import { groupName, groupTree, parentOf } from '@crm/core/catalog';
-import { memo, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip, ChipRow } from '@/components/ui';
@@ -8,13 +8,7 @@ import { useShelfEdition } from '@/services/till';
 const MOST_CHIPS = 100;
 
 /** Shows the groups below the chosen one or, where there are none, those beside it. */
-export const GroupChips = memo(function GroupChips({
-  group,
-  onChange,
-}: {
-  group: string;
-  onChange: (group: string) => void;
-}) {
+export function GroupChips({ group, onChange }: { group: string; onChange: (group: string) => void }) {
   const { t } = useTranslation();
   const { shelf, edition } = useShelfEdition();
   const tree = useMemo(() => (edition ? groupTree(shelf) : undefined), [shelf, edition]);
@@ -43,4 +37,4 @@ export const GroupChips = memo(function GroupChips({
       </ChipRow>
     </View>
   );
-});
+}

@@ -7,18 +7,31 @@ import type { Format } from '@/hooks';
 import { useStock } from '@/services/till';
 import type { Register } from '../cart/register';
 
-interface ProductTileProps {
+export interface ProductButtonProps {
   product: ShelfProduct;
-  /** Passed in, not looked up: a screenful of tiles is redrawn on every keystroke. */
+  /** Passed in rather than looked up by each of a screenful of buttons. */
   register: Register;
   format: Format;
   onPress: (product: ShelfProduct) => void;
 }
 
-export const ProductTile = memo(function ProductTile({ product, register, format, onPress }: ProductTileProps) {
+export const useQuantityInCart = (register: Register, productId: string) =>
+  useStore(register.store, ({ lines }) => lines.find((line) => line.productId === productId)?.qty);
+
+export function InCart({ label }: { label: string }) {
+  return (
+    <View className="h-6 min-w-6 items-center justify-center rounded-full bg-primary px-1.5">
+      <Text variant="tiny" ink="white">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export const ProductTile = memo(function ProductTile({ product, register, format, onPress }: ProductButtonProps) {
   const { id, name, unit, price, pinned } = product;
   const stock = useStock(id);
-  const inCart = useStore(register.store, ({ lines }) => lines.find((line) => line.productId === id)?.qty);
+  const inCart = useQuantityInCart(register, id);
   return (
     <Tap
       aria-label={name}
@@ -34,18 +47,10 @@ export const ProductTile = memo(function ProductTile({ product, register, format
       <Text variant="caption" ink={stock > 0 ? 'grey' : 'orange'} numberOfLines={1}>
         {format.stock(stock, unit)}
       </Text>
-      {inCart ? (
-        <View className="absolute bottom-1.5 right-1.5 h-6 min-w-6 items-center justify-center rounded-full bg-primary px-1.5">
-          <Text variant="tiny" ink="white">
-            {format.quantity(inCart, unit)}
-          </Text>
+      {(!!inCart || pinned) && (
+        <View className="absolute bottom-1 right-1.5">
+          {inCart ? <InCart label={format.quantity(inCart, unit)} /> : <Icon name="star" size={14} ink="orange" />}
         </View>
-      ) : (
-        pinned && (
-          <View className="absolute bottom-2 right-2">
-            <Icon name="star" size={14} ink="orange" />
-          </View>
-        )
       )}
     </Tap>
   );

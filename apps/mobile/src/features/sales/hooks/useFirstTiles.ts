@@ -1,10 +1,9 @@
 import type { Shelf } from '@crm/core/catalog';
 import { salesApi } from '@crm/core/sales';
-import type { Shift } from '@crm/core/shifts';
 import { useQuery } from '@tanstack/react-query';
 import { api } from '@/services/api';
 import { cache } from '@/services/cache';
-import { useShelfEdition } from '@/services/till';
+import { useBranch, useShelfEdition } from '@/services/till';
 
 interface Ranking {
   shiftId: string;
@@ -15,7 +14,7 @@ interface Ranking {
 /** A slow link must not keep the grid waiting. */
 const PATIENCE_MS = 600;
 
-async function rankingFor({ id: shiftId, branchId }: Shift, shelf: Shelf): Promise<Ranking> {
+async function rankingFor(shiftId: string, branchId: string, shelf: Shelf): Promise<Ranking> {
   const key = `firstTiles:${branchId}`;
   const kept = JSON.parse((await cache.get(key)) ?? 'null') as Ranking | null;
   if (kept?.shiftId === shiftId) return kept;
@@ -32,8 +31,13 @@ async function rankingFor({ id: shiftId, branchId }: Shift, shelf: Shelf): Promi
 const idsOf = ({ pinned, bestSellers }: Ranking) => [...pinned, ...bestSellers];
 
 /** Pinned products, then best sellers. Settled once a shift, so tiles stay where the cashier's thumb has learnt them. */
-export function useFirstTiles(shift: Shift): string[] | undefined {
+export function useFirstTiles(shiftId: string): string[] | undefined {
   const { shelf, isLoading } = useShelfEdition();
-  const query = { queryKey: ['firstTiles', shift.id], queryFn: () => rankingFor(shift, shelf), select: idsOf };
+  const branchId = useBranch()?.id ?? '';
+  const query = {
+    queryKey: ['firstTiles', shiftId],
+    queryFn: () => rankingFor(shiftId, branchId, shelf),
+    select: idsOf,
+  };
   return useQuery({ ...query, enabled: !isLoading, staleTime: 'static' }).data;
 }

@@ -8,7 +8,7 @@ import { RecordPills } from '@/components/records';
 import { IconTile, Row } from '@/components/ui';
 import { useFormat } from '@/hooks';
 import { usePages } from '@/services/queries';
-import { useBranch, useShiftRecords, useWorkingShift } from '@/services/till';
+import { useBranch, useShiftRecords, useWorkingShiftId } from '@/services/till';
 import { METHOD_LOOKS } from '../constants/methods';
 
 /** "12 7", "№12-007" and "12–7" are all receipt 12-007. The server's own numbers, which start with 0, are not padded. */
@@ -39,7 +39,7 @@ function SaleRow({ sale }: { sale: Sale }) {
 export function ReceiptsScreen() {
   const { t } = useTranslation();
   const branchId = useBranch()?.id ?? '';
-  const { sales } = useShiftRecords(useWorkingShift()?.id);
+  const { sales } = useShiftRecords(useWorkingShiftId());
   const [typed, setTyped] = useState('');
   const number = numberIn(typed);
   const own = useMemo(

@@ -1,10 +1,9 @@
-import type { Shift } from '@crm/core/shifts';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Screen } from '@/components/layout';
 import { ShiftGate } from '@/features/shifts';
 import { useIsWide } from '@/hooks';
-import { useWorkingShift } from '@/services/till';
+import { useWorkingShiftId } from '@/services/till';
 import { CartNews } from '../components/CartNews';
 import { CartPanel } from '../components/CartPanel';
 import { KeyboardScanner } from '../components/KeyboardScanner';
@@ -14,11 +13,11 @@ import { RingingPrompts } from '../components/RingingPrompts';
 import { CART_WIDTH } from '../constants/layout';
 import { useRinging } from '../hooks/useRinging';
 
-function Goods({ shift }: { shift: Shift }) {
+function Goods({ shiftId }: { shiftId: string }) {
   const ringing = useRinging();
   return (
     <View className="flex-1">
-      <ProductPicker shift={shift} ringing={ringing} />
+      <ProductPicker shiftId={shiftId} ringing={ringing} />
       <RingingPrompts ringing={ringing} />
       <KeyboardScanner onScan={ringing.ringScan} />
     </View>
@@ -26,14 +25,14 @@ function Goods({ shift }: { shift: Shift }) {
 }
 
 function Counter() {
-  const shift = useWorkingShift();
+  const shiftId = useWorkingShiftId();
   const isWide = useIsWide();
   // With the keyboard up, a phone has room for the results and the pay bar only.
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible && keyboard.height > 0);
   return (
     <Screen scroll={false} wide>
       <View className={`flex-1 ${isWide ? 'flex-row' : ''}`}>
-        {shift && <Goods shift={shift} />}
+        {shiftId && <Goods shiftId={shiftId} />}
         <View
           className={`border-border bg-card ${isWide ? 'border-l' : 'rounded-t-3xl border-t'}`}
           style={isWide && { width: CART_WIDTH }}
