@@ -6,4 +6,5 @@ import { calendar, type Day } from './zones.ts';
 const LOCALES = { en: 'en', ru, uz };
 
 /** Month names come from dayjs, because Intl lacks Uzbek ones on many devices. */
-export const formatDay = (day: Day, language: Language, pattern: string): string => calendar(day).locale(LOCALES[language]).format(pattern);
+export const formatDay = (day: Day, language: Language, pattern: string): string =>
+  calendar(day).locale(LOCALES[language]).format(pattern);
