@@ -27,7 +27,6 @@ export const chatRoom = z.object({
 export type ChatRoom = z.output<typeof chatRoom>;
 
 export const colleague = z.object({ id: z.string(), name: z.string() });
-export type Colleague = z.output<typeof colleague>;
 
 export const messageInput = z
   .object({ id, text: optionalText(MAX_MESSAGE_LENGTH), photoKey: id.nullish() })

@@ -71,7 +71,6 @@ export const debtInput = recordInput.extend({
   amount: positiveMoney,
   cashLent: z.boolean().optional(),
 });
-export type DebtInput = z.output<typeof debtInput>;
 
 export const debtPaymentInput = recordInput.extend({ amount: positiveMoney, method: drawerMethod.optional() });
 export type DebtPaymentInput = z.output<typeof debtPaymentInput>;

@@ -16,7 +16,6 @@ import { amount, money, positiveMoney } from '../money/index.ts';
 export const MAX_PAYROLL_LINES = 10_000;
 
 export const kpiSource = z.enum(['manual', 'net_sales', 'receipts']);
-export type KpiSource = z.output<typeof kpiSource>;
 
 const measure = z.number().min(0).max(1e11);
 
@@ -57,7 +56,6 @@ export const kpiEntryInput = z.object({
 export type KpiEntryInput = z.output<typeof kpiEntryInput>;
 
 export const adjustmentType = z.enum(['advance', 'fine', 'bonus']);
-export type AdjustmentType = z.output<typeof adjustmentType>;
 
 export const adjustment = z.object({
   id: z.string(),

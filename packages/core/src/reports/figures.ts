@@ -44,7 +44,6 @@ export const DRAWER_MOVES = [
   'cashLent',
   'transfersOut',
 ] as const satisfies Figure[];
-export type DrawerMove = (typeof DRAWER_MOVES)[number];
 
 export const figureOf = (totals: Totals, figure: Figure): Money | null => READERS[figure](totals);
 

@@ -13,7 +13,6 @@ export const mark = z.enum([
 export type Mark = z.output<typeof mark>;
 
 export const drawerMethod = z.enum(['cash', 'card', 'terminal']);
-export type DrawerMethod = z.output<typeof drawerMethod>;
 
 /** What every money record has. None is edited or deleted: a mistake is voided and stays visible. */
 export const shiftRecord = z.object({

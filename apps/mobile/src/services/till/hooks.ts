@@ -39,7 +39,7 @@ export const useShifts = () => useTill(({ view }) => view.shifts());
 export const useWorkingShift = () => useTill(({ view }) => view.workingShift());
 /** Every sync makes a new shift object. This changes only with the shift itself. */
 export const useWorkingShiftId = () => useTill(({ view }) => view.workingShift()?.id);
-export const useDebtors = () => useTill(({ view }) => view.debtors());
+export const useDebtorBalances = () => useTill(({ view }) => view.debtors());
 export const usePending = (id: string) => useTill(({ books }) => books.outbox.overlay.pending.get(id));
 
 /** Each list is oldest first. */

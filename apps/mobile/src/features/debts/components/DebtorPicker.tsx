@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import type { z } from 'zod';
 import { TextField } from '@/components/form';
 import { Avatar, IconButton, Pill, Row, type RowProps } from '@/components/ui';
-import { useDebtors } from '@/services/till';
+import { useDebtorBalances } from '@/services/till';
 import { useDebtorSearch } from '../hooks/useDebtorSearch';
 
 export type TermsValues = z.input<typeof debtTermsForm>;
@@ -34,7 +34,7 @@ function DebtorRow({ debtor, ...row }: { debtor: DebtorBalance } & Pick<RowProps
 /** One field both finds a debtor and names a new one, so that nobody is entered twice for want of looking. */
 export function DebtorPicker({ control }: { control: TermsControl }) {
   const { t } = useTranslation();
-  const debtors = useDebtors();
+  const debtors = useDebtorBalances();
   const debtorId = useController({ control, name: 'debtorId' }).field;
   const name = useController({ control, name: 'debtorName' }).field;
   const phone = useController({ control, name: 'phone' }).field;
