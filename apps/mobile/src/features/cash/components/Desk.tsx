@@ -56,7 +56,7 @@ interface DeskProps {
 
 export function Desk({ shift, title, onSaved }: DeskProps) {
   const format = useFormat();
-  const { height } = useWindowDimensions();
+  const isTall = useWindowDimensions().height >= WRAPPED.fromHeight;
   const { kind, categories, chosen, chooseKind, chooseCategory } = useCategoryChoice();
   const entries = useShiftRecords(shift.id).cashOperations;
   const drawer = useDrawer(shift);
@@ -91,6 +91,8 @@ export function Desk({ shift, title, onSaved }: DeskProps) {
 
   const open = entries.find(({ id }) => id === openId);
   const last = entries.at(-1);
+  // On a small phone the drawer gives its place to the first field, which the keypad would hide.
+  const strip = <DrawerStrip shiftId={shift.id} drawer={drawer} count={entries.length} />;
   return (
     <Screen title={title} dirty={isDirty} scroll={false} footer={chosen && <AmountPad form={form} layout={chosen} />}>
       <ScrollView
@@ -99,20 +101,21 @@ export function Desk({ shift, title, onSaved }: DeskProps) {
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-2 px-3 py-2"
       >
-        <DrawerStrip shiftId={shift.id} drawer={drawer} count={entries.length} />
+        {isTall && strip}
         <View
           className="gap-1"
           onLayout={({ nativeEvent: { layout } }) => (fieldsTop.current = layout.y + layout.height)}
         >
           <Segments options={useKindOptions()} value={kind} onChange={chooseKind} />
           <ChipChoice
-            wrap={height >= WRAPPED.fromHeight && categories.length <= WRAPPED.upToCount}
+            wrap={isTall && categories.length <= WRAPPED.upToCount}
             options={categories.map(asOption)}
             value={chosen?.id}
             onChange={chooseCategory}
           />
         </View>
         {chosen ? <EntryFields control={form.control} layout={chosen} categoryId={chosen.id} /> : <NoCategories />}
+        {!isTall && strip}
         {last && <EntryRow entry={last} title={last.categoryName} onPress={() => setOpenId(last.id)} />}
       </ScrollView>
       {open && <EntrySheet entry={open} onClose={() => setOpenId(undefined)} />}
