@@ -5,5 +5,11 @@ const find = () => process.env.CHROMIUM ?? ['chromium', 'chromium-browser', 'goo
 /** Playwright's launch options for the system's Chromium, with its own background traffic off. */
 export const chromiumOptions = () => ({
   executablePath: findOrInstall(find, 'chromium', 'Install Chromium, or set CHROMIUM to its path.'),
-  args: ['--disable-quic', '--disable-background-networking', '--disable-component-update', '--disable-sync'],
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    '--disable-background-networking',
+    '--disable-component-update',
+    '--disable-sync',
+  ],
 });
