@@ -31,6 +31,9 @@ export default defineConfig(
       // tsc checks these, and knows about .web siblings and package exports.
       'import/no-unresolved': 'off',
       'import/namespace': 'off',
+      'import/named': 'off',
+      'import/default': 'off',
+      'import/export': 'off',
     },
   },
   { files: ['**/*.js'], rules: { 'no-undef': 'off' } },

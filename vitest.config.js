@@ -6,6 +6,8 @@ const command = 'apps/server/src/cli/*.test.ts';
 const server = {
   include: ['apps/server/src/**/*.test.ts', 'tools/**/*.test.ts'],
   exclude: [command],
+  // Each file has a server and a database of its own, and loading the code afresh would take a third of the run.
+  isolate: false,
   testTimeout: 60_000,
   hookTimeout: 60_000,
 };
@@ -13,7 +15,7 @@ const server = {
 export default defineConfig({
   test: {
     projects: [
-      { test: { name: 'core', include: ['packages/core/src/**/*.test.ts'], testTimeout: 60_000 } },
+      { test: { name: 'core', isolate: false, include: ['packages/core/src/**/*.test.ts'], testTimeout: 60_000 } },
       { test: { ...server, name: 'sqlite' } },
       { test: { ...server, name: 'postgres', globalSetup: 'scripts/lib/postgres-setup.js' } },
       {

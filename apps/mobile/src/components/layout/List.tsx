@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Rows } from '@/services/queries';
 import { AddButton, Blank, ErrorNotice, LoadFailure, Skeleton, type BlankProps, type ButtonProps } from '../ui';
+import { ListCell } from './ListCell';
 
 interface ListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'extraData'> {
   rows: Rows<Item>;
@@ -42,6 +43,7 @@ export function List<Item>({
   return (
     <View className="flex-1">
       <FlashList
+        CellRendererComponent={ListCell}
         {...list}
         data={items}
         keyExtractor={keyOf}

@@ -1,4 +1,5 @@
 export * from './List';
+export * from './ListCell';
 export * from './onDemand';
 export * from './Screen';
 export * from './TopBar';

@@ -4,7 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
-import { Screen } from '@/components/layout';
+import { ListCell, Screen } from '@/components/layout';
 import { Blank, ErrorNotice, LoadFailure, Skeleton } from '@/components/ui';
 import { useApi } from '@/services/queries';
 import { useUser } from '@/services/session';
@@ -63,6 +63,7 @@ export function RoomScreen() {
         <View className="p-4">{placeholder()}</View>
       ) : (
         <FlashList
+          CellRendererComponent={ListCell}
           ref={list}
           data={lines}
           keyExtractor={(line) => line.id}

@@ -20,7 +20,7 @@ export function MenuScreen() {
       <Row leading={<Avatar name={user.name} />} title={user.name} caption={t(`home.${user.role}`)} />
       {isAdmin && <SetupGuide />}
       {isAdmin && <TodayByBranch />}
-      <ShiftCard />
+      {!isAdmin && <ShiftCard />}
       {MENU.filter((section) => isAdmin || !section.forAdmins).map(({ title, entries }) => (
         <RowGroup key={title} title={t(`home.${title}`)}>
           {entries.map(({ path, label, icon, tone }) => (

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Blank, Icon, IconButton, Tap, Text } from '@/components/ui';
@@ -10,10 +10,26 @@ const TALL_WINDOW = 760;
 const UNFOLDED_SHARE = 0.45;
 const ROW_HEIGHT = 56;
 
+const CartActions = memo(function CartActions({ isEmpty }: { isEmpty: boolean }) {
+  const { t } = useTranslation();
+  const register = useRegister();
+  return (
+    <>
+      <ParkedCarts />
+      <IconButton icon="pause-circle-outline" label={t('sales.park')} disabled={isEmpty} onPress={register.park} />
+      <IconButton
+        icon="close-circle-outline"
+        label={t('sales.clearCart')}
+        disabled={isEmpty}
+        onPress={register.clear}
+      />
+    </>
+  );
+});
+
 /** Beside the grid it fills its column. Under the grid it shows the latest lines, and unfolds on a tap. */
 export function CartPanel({ isBeside }: { isBeside: boolean }) {
   const { t } = useTranslation();
-  const register = useRegister();
   const lines = useCart((cart) => cart.lines);
   const hasParked = useCart((cart) => cart.parked.length > 0);
   const latest = useCart((cart) => cart.lines.findIndex((line) => line.productId === cart.lastProductId));
@@ -30,9 +46,9 @@ export function CartPanel({ isBeside }: { isBeside: boolean }) {
   const isEmpty = lines.length === 0;
   const canUnfold = !isBeside && overflows;
   const Title = canUnfold ? Tap : View;
-  if (isEmpty && !hasParked && !isBeside) return null;
   return (
-    <View className={isBeside ? 'flex-1' : ''}>
+    // Hidden rather than removed, so that a cart's first item has only its own line to draw.
+    <View className={isBeside ? 'flex-1' : isEmpty && !hasParked ? 'hidden' : ''}>
       <View className="flex-row items-center gap-1 border-b border-divider pl-3 pr-1">
         <Title
           {...(canUnfold && { 'aria-expanded': isUnfolded, onPress: () => setIsUnfolded(!isUnfolded) })}
@@ -43,14 +59,7 @@ export function CartPanel({ isBeside }: { isBeside: boolean }) {
           </Text>
           {canUnfold && <Icon name={isUnfolded ? 'chevron-down' : 'chevron-up'} size={18} />}
         </Title>
-        <ParkedCarts />
-        <IconButton icon="pause-circle-outline" label={t('sales.park')} disabled={isEmpty} onPress={register.park} />
-        <IconButton
-          icon="close-circle-outline"
-          label={t('sales.clearCart')}
-          disabled={isEmpty}
-          onPress={register.clear}
-        />
+        <CartActions isEmpty={isEmpty} />
       </View>
       {isEmpty && isBeside && <Blank icon="cart-outline" hint={t('sales.emptyCart')} />}
       <ScrollView

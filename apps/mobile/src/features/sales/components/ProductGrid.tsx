@@ -2,6 +2,7 @@ import { gridOf, type ShelfProduct } from '@crm/core/catalog';
 import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { ListCell } from '@/components/layout';
 import { Skeleton } from '@/components/ui';
 import { useFormat, useIsWide } from '@/hooks';
 import { useShelfEdition } from '@/services/till';
@@ -43,6 +44,7 @@ export const ProductGrid = memo(function ProductGrid({ shiftId, ringing }: { shi
     <>
       <GroupChips group={group} onChange={(group) => setView({ group, limit: FIRST_PAGE })} />
       <FlashList
+        CellRendererComponent={ListCell}
         key={group}
         testID="tiles"
         data={tiles}
