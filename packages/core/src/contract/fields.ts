@@ -32,13 +32,11 @@ export const instant = z.iso
 
 export const day = z.iso.date().refine(isModern, 'The year is out of range');
 
-export const period = z
-  .object({ from: day, to: day })
-  .refine(({ from, to }) => from <= to, {
-    path: ['to'],
-    error: 'The period ends before it starts',
-    params: { code: 'period_reversed' },
-  });
+export const period = z.object({ from: day, to: day }).refine(({ from, to }) => from <= to, {
+  path: ['to'],
+  error: 'The period ends before it starts',
+  params: { code: 'period_reversed' },
+});
 
 /** A switch in a query string. */
 export const queryFlag = z.union([z.boolean(), z.stringbool()]);
