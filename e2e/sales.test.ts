@@ -1,4 +1,5 @@
-import { button, field, openTab, PIN, pressKeys, sheet, text } from './support/app.ts';
+import { fileForm } from '../apps/server/src/testing/catalog.ts';
+import { button, field, openFromMenu, openTab, PIN, pressKeys, sheet, text } from './support/app.ts';
 import { expect, test } from './support/fixtures.ts';
 import { cartLines, cartTotal, salesOnServer, startSelling } from './support/till.ts';
 
@@ -168,4 +169,20 @@ test("an earlier sale is found by its number, printed and returned, and today's 
   await button(page, 'Confirm the return').click();
   await expect(button(page, 'Void the return')).toBeVisible();
   await expect.poll(async () => (await server.admin.get(`/products/${tea.id}`)).stock).toBe(8);
+});
+
+test('long lists stay short while another screen covers them', async ({ page, shop, server }) => {
+  const rows = Array.from({ length: 1500 }, (_, index) => `Item ${index},100`);
+  await server.admin.post(`/products/import?branchId=${shop.branch.id}`, fileForm(['name,price', ...rows].join('\n')));
+  await startSelling(page, { ...shop, cashier: server.admin });
+  await button(page, 'Item 0').click();
+  await button(page, 'Exact cash').click();
+  await openFromMenu(page, 'Catalog');
+  await button(page, /Item/).first().click();
+
+  // A change of the catalog makes both covered lists draw again.
+  await shop.product({ name: 'Apple' });
+  await button(page, 'Archive').click();
+  await page.waitForTimeout(3000);
+  expect(await page.getByText(/^Item \d+$/).count()).toBeLessThan(150);
 });

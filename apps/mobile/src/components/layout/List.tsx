@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Rows } from '@/services/queries';
 import { AddButton, Blank, ErrorNotice, LoadFailure, Skeleton, type BlankProps, type ButtonProps } from '../ui';
@@ -16,6 +17,7 @@ interface ListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'ex
   add?: Pick<ButtonProps, 'label' | 'onPress'> | false;
 }
 
+const ROWS_A_STEP = 100;
 const PADDING = { padding: 16 };
 const PADDING_CLEAR_OF_BUTTON = { ...PADDING, paddingBottom: 88 };
 // Left on, it would hold the old first row in place and hide a new one above it.
@@ -33,7 +35,16 @@ export function List<Item>({
   add,
   ...list
 }: ListProps<Item>) {
+  const isFocused = useIsFocused();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  // A browser gives a covered screen no size, and FlashList then draws every row that it has.
+  const [limit, setLimit] = useState(ROWS_A_STEP);
+  const shown = useMemo(() => items?.slice(0, limit), [items, limit]);
+  function extend() {
+    if (!isFocused || !items) return;
+    if (items.length >= limit) setLimit(limit + ROWS_A_STEP);
+    if (items.length <= limit) loadMore?.();
+  }
   function refresh() {
     setIsRefreshing(true);
     void reload?.().finally(() => setIsRefreshing(false));
@@ -45,7 +56,7 @@ export function List<Item>({
       <FlashList
         CellRendererComponent={ListCell}
         {...list}
-        data={items}
+        data={shown}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => row(item, index)}
         ItemSeparatorComponent={Gap}
@@ -59,7 +70,7 @@ export function List<Item>({
         contentContainerStyle={add ? PADDING_CLEAR_OF_BUTTON : PADDING}
         maintainVisibleContentPosition={FREE_POSITION}
         keyboardShouldPersistTaps="handled"
-        onEndReached={loadMore}
+        onEndReached={extend}
         onRefresh={reload && refresh}
         refreshing={isRefreshing}
       />

@@ -1,5 +1,6 @@
 import { gridOf, type ShelfProduct } from '@crm/core/catalog';
 import { FlashList } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import { memo, useCallback, useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { ListCell } from '@/components/layout';
@@ -23,6 +24,7 @@ export const ProductGrid = memo(function ProductGrid({ shiftId, ringing }: { shi
   const format = useFormat();
   const register = useRegister();
   const { shelf, edition } = useShelfEdition();
+  const isFocused = useIsFocused();
   const firstIds = useFirstTiles(shiftId);
   const width = useWindowDimensions().width - (useIsWide() ? CART_WIDTH : 0);
   const [{ group, limit }, setView] = useState({ group: '', limit: FIRST_PAGE });
@@ -55,7 +57,7 @@ export const ProductGrid = memo(function ProductGrid({ shiftId, ringing }: { shi
         maintainVisibleContentPosition={FREE_POSITION}
         keyboardShouldPersistTaps="handled"
         onEndReachedThreshold={1}
-        onEndReached={() => tiles.length === limit && setView({ group, limit: limit * 2 })}
+        onEndReached={() => isFocused && tiles.length === limit && setView({ group, limit: limit * 2 })}
       />
     </>
   );
