@@ -191,7 +191,11 @@ test('without a recorder the section says so, cameras can be set up, and Talk gi
   await page.getByRole('switch', { name: 'Has a speaker' }).click();
   await field(page, "Camera's web port").fill(String(speaker.port));
   await button(page, 'Save').click();
-  await button(page, 'Door').click();
+  // The tile is being redrawn after the save, and a browser drops a click whose target is replaced mid-press.
+  await expect(async () => {
+    if (await button(page, 'Door').isVisible()) await button(page, 'Door').click({ timeout: 2000 });
+    await expect(button(page, 'Talk')).toBeVisible({ timeout: 3000 });
+  }).toPass();
 
   async function holdTalkUntil(reason: string) {
     await button(page, 'Talk').hover();
